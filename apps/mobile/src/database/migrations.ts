@@ -1,0 +1,106 @@
+import { sql } from 'kysely';
+import type { Database } from './schema';
+
+/** One SQL statement per string. */
+export type Migration = readonly string[];
+
+// Synced tables have no foreign keys, because a sync page can deliver an event before its venue, and no
+// unique names, because two devices can create the same artist.
+const createInitialSchema: Migration = [
+  `CREATE TABLE artists (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    nameKey TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    syncState TEXT NOT NULL
+  ) STRICT`,
+  'CREATE INDEX artistsByNameKey ON artists (nameKey)',
+  `CREATE TABLE venues (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    nameKey TEXT NOT NULL,
+    city TEXT,
+    countryCode TEXT,
+    lat REAL,
+    lng REAL,
+    locationPrecision TEXT NOT NULL,
+    providerPlaceId TEXT,
+    updatedAt TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    syncState TEXT NOT NULL
+  ) STRICT`,
+  'CREATE INDEX venuesByNameKey ON venues (nameKey)',
+  `CREATE TABLE events (
+    id TEXT PRIMARY KEY,
+    date TEXT NOT NULL,
+    endDate TEXT,
+    role TEXT NOT NULL,
+    artistIds TEXT NOT NULL,
+    venueId TEXT NOT NULL,
+    title TEXT,
+    tourName TEXT,
+    note TEXT,
+    rating INTEGER,
+    companions TEXT,
+    setlist TEXT,
+    cancelled INTEGER NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    syncState TEXT NOT NULL
+  ) STRICT`,
+  `CREATE TABLE photos (
+    id TEXT PRIMARY KEY,
+    eventId TEXT NOT NULL,
+    source TEXT NOT NULL,
+    dismissed INTEGER NOT NULL,
+    filePath TEXT,
+    remoteUrl TEXT,
+    uploadState TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    deleted INTEGER NOT NULL,
+    syncState TEXT NOT NULL
+  ) STRICT`,
+  'CREATE INDEX photosByEventId ON photos (eventId)',
+  `CREATE TABLE tombstones (
+    tableName TEXT NOT NULL,
+    id TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    syncState TEXT NOT NULL,
+    PRIMARY KEY (tableName, id)
+  ) STRICT, WITHOUT ROWID`,
+  'CREATE TABLE metadata (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID',
+  `CREATE TABLE photoMatches (
+    eventId TEXT NOT NULL,
+    localAssetId TEXT NOT NULL,
+    photoId TEXT NOT NULL,
+    takenAt TEXT NOT NULL,
+    distanceKm REAL NOT NULL,
+    PRIMARY KEY (eventId, localAssetId)
+  ) STRICT, WITHOUT ROWID`,
+  'CREATE TABLE assetLocations (localAssetId TEXT PRIMARY KEY, lat REAL, lng REAL) STRICT, WITHOUT ROWID',
+  'CREATE TABLE calendarEntries (eventId TEXT PRIMARY KEY, calendarEventId TEXT NOT NULL) STRICT, WITHOUT ROWID',
+];
+
+/** Append-only. `MIGRATIONS[index]` upgrades `user_version` from `index` to `index + 1`. */
+export const MIGRATIONS: readonly Migration[] = [createInitialSchema];
+
+/** Each migration runs in its own transaction, so a failure leaves the previous version intact. */
+export async function applyMigrations(database: Database, migrations: readonly Migration[]): Promise<void> {
+  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(database);
+  const storedVersion = rows[0]?.user_version ?? 0;
+  if (storedVersion > migrations.length) {
+    throw new Error(`Database user_version=${storedVersion} exceeds supported version ${migrations.length}`);
+  }
+
+  for (const [index, statements] of migrations.entries()) {
+    if (index < storedVersion) continue;
+    await database.transaction().execute(async (transaction) => {
+      for (const statement of [...statements, `PRAGMA user_version = ${index + 1}`]) {
+        await sql.raw(statement).execute(transaction);
+      }
+    });
+  }
+}

@@ -1,0 +1,15 @@
+/** Text limits count UTF-16 code units. The editors, the importer and the server share them. */
+export const MAX_NAME_LENGTH = 120;
+export const MAX_COMPANIONS_LENGTH = 500;
+export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_SETLIST_LENGTH = 10_000;
+export const MAX_ARTISTS_PER_EVENT = 500;
+
+export const MIN_RATING = 1;
+export const MAX_RATING = 5;
+
+export const MIN_EVENT_YEAR = 1900;
+export const MAX_EVENT_YEAR = 2100;
+
+/** Days between the deletion of a row and the purge of its content. */
+export const RETENTION_DAYS = 30;
