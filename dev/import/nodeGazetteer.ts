@@ -1,0 +1,22 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { CityRecord } from '../../apps/mobile/scripts/gazetteer/geonames';
+import type { VenueRecord } from '../../apps/mobile/scripts/gazetteer/venueCsv';
+import { writeGazetteer } from '../../apps/mobile/scripts/gazetteer/writeGazetteer';
+import { createGazetteer } from '../../apps/mobile/src/database/gazetteer/gazetteer';
+import type { PlaceSearch } from '../../apps/mobile/src/ports/places/placeSearch';
+import { openNodeSqlConnection } from '../node/nodeSqlConnection';
+
+/** Builds a gazetteer for a test or benchmark. Its file is unlinked once the connection is open. */
+export function createTemporaryGazetteer(
+  cities: readonly CityRecord[],
+  venues: readonly VenueRecord[],
+): PlaceSearch {
+  const directory = mkdtempSync(path.join(tmpdir(), 'gazetteer-'));
+  const filePath = path.join(directory, 'gazetteer.db');
+  writeGazetteer(filePath, cities, venues);
+  const connection = openNodeSqlConnection(filePath);
+  rmSync(directory, { recursive: true });
+  return createGazetteer(() => Promise.resolve(connection));
+}
