@@ -1,7 +1,7 @@
 import type { Database } from './schema';
 
 /** Tables whose ids address the photo library or the calendar of one installation. */
-const DEVICE_TABLE_NAMES = ['photoMatches', 'assetLocations', 'calendarEntries'] as const;
+export const DEVICE_TABLE_NAMES = ['photoMatches', 'assetLocations', 'calendarEntries'] as const;
 
 export async function getMetadataValue(database: Database, key: string): Promise<string | null> {
   const row = await database.selectFrom('metadata').select('value').where('key', '=', key).executeTakeFirst();

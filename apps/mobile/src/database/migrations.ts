@@ -82,6 +82,26 @@ const createInitialSchema: Migration = [
   ) STRICT, WITHOUT ROWID`,
   'CREATE TABLE assetLocations (localAssetId TEXT PRIMARY KEY, lat REAL, lng REAL) STRICT, WITHOUT ROWID',
   'CREATE TABLE calendarEntries (eventId TEXT PRIMARY KEY, calendarEventId TEXT NOT NULL) STRICT, WITHOUT ROWID',
+  'CREATE TABLE syncedTexts (id TEXT PRIMARY KEY, note TEXT, setlist TEXT) STRICT',
+  `CREATE TABLE textConflicts (
+    eventId TEXT NOT NULL,
+    field TEXT NOT NULL,
+    otherText TEXT NOT NULL,
+    PRIMARY KEY (eventId, field, otherText)
+  ) STRICT`,
+  'CREATE TABLE unreconciledIds (tableName TEXT NOT NULL, ids TEXT NOT NULL) STRICT',
+  // These partial indexes make the cost of a sync independent of the number of synced rows.
+  `CREATE INDEX pendingArtists ON artists (deleted) WHERE syncState IN ('local', 'pending')`,
+  `CREATE INDEX pendingVenues ON venues (deleted) WHERE syncState IN ('local', 'pending')`,
+  `CREATE INDEX pendingEvents ON events (deleted) WHERE syncState IN ('local', 'pending')`,
+  `CREATE INDEX pendingPhotos ON photos (deleted) WHERE syncState IN ('local', 'pending')`,
+  `CREATE INDEX pendingTombstones ON tombstones (tableName, updatedAt, syncState)
+    WHERE syncState IN ('local', 'pending')`,
+  'CREATE INDEX deletedArtists ON artists (id) WHERE deleted = 1',
+  'CREATE INDEX deletedVenues ON venues (id) WHERE deleted = 1',
+  `CREATE INDEX photosToUpload ON photos (deleted) WHERE uploadState IN ('pending', 'failed')`,
+  'CREATE INDEX photosToDownload ON photos (deleted) WHERE filePath IS NULL AND remoteUrl IS NOT NULL',
+  'CREATE INDEX deletedPhotosWithFile ON photos (deleted) WHERE deleted = 1 AND filePath IS NOT NULL',
 ];
 
 /** Append-only. `MIGRATIONS[index]` upgrades `user_version` from `index` to `index + 1`. */

@@ -1,3 +1,4 @@
+import type { SyncedTableName } from '@concert-history/protocol/records';
 import type { Kysely } from 'kysely';
 import type {
   Artist,
@@ -8,6 +9,7 @@ import type {
   SyncState,
   Venue,
 } from '../domain/records';
+import type { EventTexts, TextConflict } from '../domain/sync/textConflicts';
 
 export type SqlBoolean = 0 | 1;
 
@@ -46,7 +48,7 @@ export interface PhotoRow extends SyncColumns {
   uploadState: 'none' | 'pending' | 'uploaded' | 'failed';
 }
 
-export type SyncedTableName = 'artists' | 'venues' | 'events' | 'photos';
+export type { SyncedTableName };
 
 /** What remains of a purged row, so that its deletion still propagates. */
 export interface TombstoneRow {
@@ -75,6 +77,18 @@ export interface CalendarEntryRow {
   calendarEventId: string;
 }
 
+/** The note and setlist that the server last had. An event without either has no row. */
+export interface SyncedTextsRow extends EventTexts {
+  id: EventId;
+}
+
+/** Rows from another database that have not been checked for duplicates and deleted references. */
+export interface UnreconciledIdsRow {
+  tableName: SyncedTableName;
+  /** A JSON array. */
+  ids: string;
+}
+
 export interface Schema {
   artists: ArtistRow;
   venues: VenueRow;
@@ -85,6 +99,9 @@ export interface Schema {
   photoMatches: PhotoMatchRow;
   assetLocations: AssetLocationRow;
   calendarEntries: CalendarEntryRow;
+  syncedTexts: SyncedTextsRow;
+  textConflicts: TextConflict;
+  unreconciledIds: UnreconciledIdsRow;
 }
 
 /** Inside a transaction callback, use its `transaction` argument: the outer instance deadlocks. */

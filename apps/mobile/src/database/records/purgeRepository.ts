@@ -4,6 +4,7 @@ import { buildValueList, upsertRows } from '../bulkStatements';
 import type { Database, SyncedTableName, TombstoneRow } from '../schema';
 
 const TOMBSTONE_COLUMNS = ['id', 'updatedAt', 'syncState'] as const;
+const PURGED_EVENT_IDS = sql`(SELECT id FROM tombstones WHERE tableName = 'events')`;
 
 function insertTombstones(
   database: Database,
@@ -21,7 +22,8 @@ function insertTombstones(
 
 /**
  * Replaces rows deleted before `cutoff`, and the photos of such events, with tombstones. An artist or venue
- * stays while any event row references it. Returns the paths of the photo files to delete.
+ * stays while any event row references it. A live photo that the server has stays until the server purges it,
+ * because another device can still restore its event. Returns the paths of the photo files to delete.
  */
 export function purgeRowsDeletedBefore(database: Database, cutoff: IsoDateTime): Promise<string[]> {
   const isExpired = sql<boolean>`deleted = 1 AND updatedAt < ${cutoff}`;
@@ -32,10 +34,11 @@ export function purgeRowsDeletedBefore(database: Database, cutoff: IsoDateTime):
       .where(isExpired)
       .returning(TOMBSTONE_COLUMNS)
       .execute();
+    await insertTombstones(transaction, 'events', events);
     const eventIds = buildValueList(events.map((event) => event.id));
     const photos = await transaction
       .deleteFrom('photos')
-      .where(sql<boolean>`(${isExpired}) OR eventId IN ${eventIds}`)
+      .where(sql<boolean>`(${isExpired}) OR (syncState = 'local' AND eventId IN ${PURGED_EVENT_IDS})`)
       .returning([...TOMBSTONE_COLUMNS, 'filePath'])
       .execute();
     const artists = await transaction
@@ -53,7 +56,8 @@ export function purgeRowsDeletedBefore(database: Database, cutoff: IsoDateTime):
 
     await transaction.deleteFrom('photoMatches').where('eventId', 'in', eventIds).execute();
     await transaction.deleteFrom('calendarEntries').where('eventId', 'in', eventIds).execute();
-    await insertTombstones(transaction, 'events', events);
+    await transaction.deleteFrom('textConflicts').where('eventId', 'in', eventIds).execute();
+    await transaction.deleteFrom('syncedTexts').where('id', 'in', eventIds).execute();
     await insertTombstones(transaction, 'photos', photos);
     await insertTombstones(transaction, 'artists', artists);
     await insertTombstones(transaction, 'venues', venues);

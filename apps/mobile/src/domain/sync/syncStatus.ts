@@ -1,0 +1,51 @@
+import type { SyncedTableName } from '@concert-history/protocol/records';
+import type { EventId, IsoDateTime, PhotoId } from '../records';
+
+export interface SyncProgress {
+  phase: 'pull' | 'push' | 'upload' | 'download';
+  /** The unit is revisions for `pull`, rows for `push`, and photos otherwise. */
+  completedCount: number;
+  totalCount: number;
+}
+
+/** A row that the server would reject. It stays pending until the user corrects or deletes it. */
+export interface HeldBackRow {
+  tableName: SyncedTableName;
+  id: string;
+  invalidFields: string[];
+}
+
+/** A photo that the server does not accept. It stays on the device, and each sync tries it again. */
+export interface RejectedPhoto {
+  photoId: PhotoId;
+  eventId: EventId;
+  reason: 'quotaExceeded' | 'payloadTooLarge' | 'invalidImage';
+}
+
+export type SyncFailure = 'unreachable' | 'failed' | 'sessionExpired';
+
+export interface SyncStatus {
+  state: 'idle' | 'syncing' | SyncFailure;
+  /** Null unless a sync is transferring something. */
+  progress: SyncProgress | null;
+  /** The number of rows whose content or photo file has not reached the server. */
+  pendingCount: number;
+  heldBackRows: HeldBackRow[];
+  rejectedPhotos: RejectedPhoto[];
+  /** Live events with an unresolved note or setlist conflict. */
+  conflictEventIds: EventId[];
+  lastSyncAt: IsoDateTime | null;
+}
+
+export interface EventVersion {
+  id: EventId;
+  updatedAt: IsoDateTime;
+}
+
+/** What a sync wrote to the device's database. */
+export interface LocalChanges {
+  /** True if content changed, so cached queries are stale. */
+  hasDataChanged: boolean;
+  /** Events whose only change is `syncState = 'synced'`. A cached event with another `updatedAt` is newer. */
+  syncedEvents: EventVersion[];
+}

@@ -1,0 +1,50 @@
+import { countChanges, type Changes } from '@concert-history/protocol/sync';
+import { setSyncedTexts, updateConflictStates } from '../../../database/sync/conflictRepository';
+import { getCursor, setCursor } from '../../../database/sync/cursorRepository';
+import { countPendingRows, markChangesSynced } from '../../../database/sync/pendingRepository';
+import type { HeldBackRow } from '../../../domain/sync/syncStatus';
+import type { SyncContext } from '../syncContext';
+import { readPendingRecords } from './readPendingRecords';
+import { splitIntoBatches } from './splitIntoBatches';
+
+export type PushResult = { status: 'ok'; heldBackRows: HeldBackRow[] } | { status: 'stale' };
+
+async function pushBatch(context: SyncContext, changes: Changes): Promise<PushResult['status']> {
+  const { database, syncApi, sendAuthorized, changeBuffer } = context;
+  const cursor = await getCursor(database);
+  const response = await sendAuthorized((options) => syncApi.pushChanges({ cursor, changes }, options));
+  if (response.status === 'stale') return 'stale';
+
+  const hasConflictChanged = await database.transaction().execute(async (transaction) => {
+    await markChangesSynced(transaction, changes);
+    await setSyncedTexts(transaction, changes.events);
+    await setCursor(transaction, response.cursor);
+    return updateConflictStates(transaction);
+  });
+  if (hasConflictChanged) changeBuffer.markDataChanged();
+  else changeBuffer.addSyncedEvents(changes.events);
+  return 'ok';
+}
+
+/** Pushes every valid pending row. Stops at the first batch that another device's commit made stale. */
+export async function pushChanges(context: SyncContext): Promise<PushResult> {
+  const { database, maxRowCount, reportProgress } = context;
+  const totalCount = await countPendingRows(database);
+  const heldBackRows: HeldBackRow[] = [];
+  let completedCount = 0;
+  let hasMoreRows = totalCount > 0;
+
+  while (hasMoreRows) {
+    const excludedIds = heldBackRows.map((row) => row.id);
+    const pending = await readPendingRecords(database, { excludedIds, maxRowCount });
+    heldBackRows.push(...pending.heldBackRows);
+    hasMoreRows = pending.records.length + pending.heldBackRows.length === maxRowCount;
+
+    for (const changes of splitIntoBatches(pending.records)) {
+      reportProgress({ phase: 'push', completedCount: Math.min(completedCount, totalCount), totalCount });
+      if ((await pushBatch(context, changes)) === 'stale') return { status: 'stale' };
+      completedCount += countChanges(changes);
+    }
+  }
+  return { status: 'ok', heldBackRows };
+}
