@@ -20,7 +20,7 @@ export interface DatasetOptions {
   profile?: 'fan' | 'musician';
 }
 
-const CREATED_AT = '2026-12-31T12:00:00.000Z';
+export const CREATED_AT = '2026-12-31T12:00:00.000Z';
 const SYLLABLES = 'ka lo mi ra ven tor sel an dor fa gri hol jun mar nor ö pol qui sa té ul wen'.split(' ');
 const COUNTRY_CODES = 'DE GB US NL FR ES IT SE DK NO PL CZ AT CH BE PT IE CA AU JP BR MX'.split(' ');
 

@@ -3,6 +3,7 @@ import type { EventDate, IsoDate, IsoDateTime } from './records';
 export type DatePrecision = 'day' | 'month' | 'year';
 
 export const DAY_MS = 86_400_000;
+export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 export interface DateParts {
   year: number;

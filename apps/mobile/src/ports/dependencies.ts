@@ -1,17 +1,37 @@
+import type { ComponentType } from 'react';
 import type { Clock } from './clock';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { PhotoFileStore } from './photos/photoFileStore';
+import type { Geocoder } from './places/geocoder';
+import type { PlaceSearch } from './places/placeSearch';
 import type { SqlConnection } from './sqlConnection';
+import type { DateFieldProps } from './system/dateField';
+import type { Dialogs } from './system/dialogs';
+import type { ExternalLinks } from './system/externalLinks';
+import type { Haptics } from './system/haptics';
 
 /** Every device and network capability. Only entry points construct it. */
 export interface Dependencies {
   clock: Clock;
   /** Returns a random UUID. */
   generateId: () => string;
+  /** A BCP 47 language tag. */
+  locale: string;
+
   openSqlConnection: (fileName: string) => Promise<SqlConnection>;
   /** Encrypted, and excluded from backups. */
   secureStorage: KeyValueStorage;
   /** Device settings, shared by all accounts. */
   preferenceStorage: KeyValueStorage;
+
+  hideSplashScreen: () => void;
+  dialogs: Dialogs;
+  haptics: Haptics;
+  externalLinks: ExternalLinks;
+  DateField: ComponentType<DateFieldProps>;
+
+  placeSearch: PlaceSearch;
+  geocoder: Geocoder;
+
   photoFileStore: PhotoFileStore;
 }

@@ -1,4 +1,5 @@
 import englishCountryNames from 'i18n-iso-countries/langs/en.json';
+import { getSearchKey } from '../search';
 
 export interface Country {
   /** ISO 3166-1 alpha-2. */
@@ -44,4 +45,23 @@ export function getCountryName(countryCode: string): string {
 /** "Hamburg, Germany". Empty if both parts are null. */
 export function formatLocation(cityOrRegion: string | null, countryCode: string | null): string {
   return [cityOrRegion, countryCode && getCountryName(countryCode)].filter(Boolean).join(', ');
+}
+
+/** Accepts a country's code or any of its English names. */
+export function findCountry(text: string): Country | undefined {
+  const searchKey = getSearchKey(text);
+  const isMatch = (name: string): boolean => getSearchKey(name) === searchKey;
+  return (
+    COUNTRIES.find(({ code, name }) => isMatch(code) || isMatch(name)) ??
+    COUNTRIES.find(({ aliases }) => aliases.some(isMatch))
+  );
+}
+
+/** Countries with a name that starts with `text`. Empty once `text` is a country's name. */
+export function suggestCountries(text: string): Country[] {
+  if (text.trim() === '' || COUNTRIES.some(({ name }) => name === text)) return [];
+  const searchKey = getSearchKey(text);
+  return COUNTRIES.filter(({ aliases }) =>
+    aliases.some((alias) => getSearchKey(alias).startsWith(searchKey)),
+  );
 }

@@ -1,4 +1,4 @@
-import type { LocationPrecision, VenueFields } from '../records';
+import type { LocationPrecision, Venue, VenueFields } from '../records';
 import { getNameKey, normalizeLine } from '../text';
 import { getDistanceKm, hasCoordinates } from './coordinates';
 
@@ -51,4 +51,28 @@ export function mergeVenuePosition<Target extends VenueFields>(target: Target, s
   if (PRECISION_RANKS[source.locationPrecision] <= PRECISION_RANKS[target.locationPrecision]) return target;
   const { lat, lng, locationPrecision, providerPlaceId } = source;
   return { ...target, lat, lng, locationPrecision, providerPlaceId };
+}
+
+/** True if the names match and neither city nor country contradicts. */
+function areLikelySameVenue(first: VenueFields, second: VenueFields): boolean {
+  const isCompatible = (firstText: string | null, secondText: string | null): boolean =>
+    firstText === null || secondText === null || getNameKey(firstText) === getNameKey(secondText);
+  return (
+    isCompatible(first.countryCode, second.countryCode) &&
+    isCompatible(first.name, second.name) &&
+    isCompatible(first.city, second.city)
+  );
+}
+
+/** Finds a duplicate of `edited`, or a namesake that `original` did not have before the edit. */
+export function findVenueToMerge(
+  venues: readonly Venue[],
+  edited: Venue,
+  original: VenueFields,
+): Venue | undefined {
+  const namesakes = venues.filter((venue) => venue.id !== edited.id && areLikelySameVenue(venue, edited));
+  return (
+    namesakes.find((venue) => areDuplicateVenues(venue, edited)) ??
+    namesakes.find((venue) => !areLikelySameVenue(venue, original))
+  );
 }

@@ -1,0 +1,55 @@
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import gazetteerAssetId from './assets/gazetteer/gazetteer.db';
+import { createExpoGeocoder } from './src/adapters/places/expoGeocoder';
+import { openGazetteerAsset } from './src/adapters/places/gazetteerAsset';
+import {
+  createExpoPreferenceStorage,
+  createExpoSecureStorage,
+} from './src/adapters/storage/expoKeyValueStorage';
+import { createExpoPhotoFileStore } from './src/adapters/storage/expoPhotoFileStore';
+import { openExpoSqlConnection } from './src/adapters/storage/expoSqlConnection';
+import { createExpoHaptics } from './src/adapters/system/expoHaptics';
+import { NativeDateField } from './src/adapters/system/NativeDateField';
+import { createNativeDialogs } from './src/adapters/system/nativeDialogs';
+import { createNativeExternalLinks } from './src/adapters/system/nativeExternalLinks';
+import { App } from './src/App';
+import { createGazetteer } from './src/database/gazetteer/gazetteer';
+import type { Dependencies } from './src/ports/dependencies';
+
+void SplashScreen.preventAutoHideAsync();
+
+const dependencies: Dependencies = {
+  clock: { getNow: () => new Date() },
+  generateId: randomUUID,
+  locale: getLocales()[0].languageTag,
+
+  openSqlConnection: openExpoSqlConnection,
+  secureStorage: createExpoSecureStorage(),
+  preferenceStorage: createExpoPreferenceStorage(),
+
+  hideSplashScreen: SplashScreen.hide,
+  dialogs: createNativeDialogs(),
+  haptics: createExpoHaptics(),
+  externalLinks: createNativeExternalLinks(),
+  DateField: NativeDateField,
+
+  placeSearch: createGazetteer(() => openGazetteerAsset(gazetteerAssetId)),
+  geocoder: createExpoGeocoder(),
+
+  photoFileStore: createExpoPhotoFileStore(),
+};
+
+function ProductionApp(): ReactNode {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App dependencies={dependencies} />
+    </SafeAreaProvider>
+  );
+}
+
+registerRootComponent(ProductionApp);

@@ -1,0 +1,43 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { loadCatalog } from '../../database/records/catalogRepository';
+import type { Catalog } from '../../domain/records';
+import { useServiceContext } from '../useServiceContext';
+
+export const recordKeys = {
+  all: ['records'],
+  catalog: ['records', 'catalog'],
+  deletedEvents: ['records', 'deletedEvents'],
+} as const;
+
+/** All live records. Screens derive their content from this one query. */
+export function useCatalog(): UseQueryResult<Catalog> {
+  const { database } = useServiceContext();
+  return useQuery({ queryKey: recordKeys.catalog, queryFn: () => loadCatalog(database) });
+}
+
+export interface CatalogCache {
+  /** Applies a committed write to the cached catalog, which is far cheaper than reloading it. */
+  patchCatalog: (applyChange: (catalog: Catalog) => Catalog) => Promise<void>;
+  reloadCatalog: () => Promise<void>;
+}
+
+export function useCatalogCache(): CatalogCache {
+  const queryClient = useQueryClient();
+
+  return useMemo(() => {
+    async function reloadCatalog(): Promise<void> {
+      await queryClient.cancelQueries({ queryKey: recordKeys.all });
+      await queryClient.invalidateQueries({ queryKey: recordKeys.all });
+    }
+
+    async function patchCatalog(applyChange: (catalog: Catalog) => Catalog): Promise<void> {
+      // A running load may have read the database before the write, and would overwrite the patch.
+      if (queryClient.isFetching({ queryKey: recordKeys.catalog }) > 0) return reloadCatalog();
+      queryClient.setQueryData<Catalog>(recordKeys.catalog, (catalog) => catalog && applyChange(catalog));
+      await queryClient.invalidateQueries({ queryKey: recordKeys.deletedEvents });
+    }
+
+    return { patchCatalog, reloadCatalog };
+  }, [queryClient]);
+}

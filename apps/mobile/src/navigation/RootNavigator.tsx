@@ -1,0 +1,76 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { usePreferences } from '../hooks/preferences';
+import { useDependencies } from '../hooks/useDependencies';
+import { AboutScreen } from '../screens/about/AboutScreen';
+import { ArtistDetailScreen } from '../screens/artistDetail/ArtistDetailScreen';
+import { ArtistEditorScreen } from '../screens/artistEditor/ArtistEditorScreen';
+import { ArtistsAndVenuesScreen } from '../screens/artistsAndVenues/ArtistsAndVenuesScreen';
+import { EventDetailScreen } from '../screens/eventDetail/EventDetailScreen';
+import { EventEditorScreen } from '../screens/eventEditor/EventEditorScreen';
+import { MergeRecordScreen } from '../screens/mergeRecord/MergeRecordScreen';
+import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
+import { TourDetailScreen } from '../screens/tourDetail/TourDetailScreen';
+import { VenueDetailScreen } from '../screens/venueDetail/VenueDetailScreen';
+import { VenueEditorScreen } from '../screens/venueEditor/VenueEditorScreen';
+import { VenueSearchScreen } from '../screens/venueSearch/VenueSearchScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import type { RootStackParameters } from './routes/routeParameters';
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<RootStackParameters>();
+
+export function RootNavigator(): ReactNode {
+  const { hideSplashScreen } = useDependencies();
+  const { hasSeenWelcome } = usePreferences();
+  const theme = useNavigationTheme();
+
+  return (
+    <NavigationContainer theme={theme} onReady={hideSplashScreen} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShadowVisible: false,
+          headerTitleAlign: 'center',
+          headerBackButtonDisplayMode: 'minimal',
+        }}
+      >
+        <Stack.Group screenOptions={{ headerShown: false }}>
+          {hasSeenWelcome ? (
+            <Stack.Screen name="Tabs" component={TabNavigator} options={{ title: 'Back' }} />
+          ) : (
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          )}
+        </Stack.Group>
+
+        <Stack.Group screenOptions={{ headerTransparent: true, title: '' }}>
+          <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+          <Stack.Screen name="ArtistDetail" component={ArtistDetailScreen} />
+          <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />
+          <Stack.Screen name="TourDetail" component={TourDetailScreen} />
+        </Stack.Group>
+
+        <Stack.Screen
+          name="ArtistsAndVenues"
+          component={ArtistsAndVenuesScreen}
+          options={{ title: 'Artists and venues' }}
+        />
+        <Stack.Screen
+          name="RecentlyDeleted"
+          component={RecentlyDeletedScreen}
+          options={{ title: 'Recently deleted' }}
+        />
+        <Stack.Screen name="About" component={AboutScreen} />
+
+        <Stack.Group screenOptions={{ presentation: 'modal', title: '', headerBackVisible: false }}>
+          <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+          <Stack.Screen name="VenueSearch" component={VenueSearchScreen} />
+          <Stack.Screen name="VenueEditor" component={VenueEditorScreen} />
+          <Stack.Screen name="ArtistEditor" component={ArtistEditorScreen} />
+          <Stack.Screen name="MergeRecord" component={MergeRecordScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,29 @@
+import type { Theme } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTheme } from '../components/theme';
+
+const SYSTEM_FONTS: Theme['fonts'] = {
+  regular: { fontFamily: 'System', fontWeight: '400' },
+  medium: { fontFamily: 'System', fontWeight: '500' },
+  bold: { fontFamily: 'System', fontWeight: '600' },
+  heavy: { fontFamily: 'System', fontWeight: '700' },
+};
+
+export function useNavigationTheme(): Theme {
+  const { colors, isDark } = useTheme();
+  return useMemo(
+    () => ({
+      dark: isDark,
+      fonts: SYSTEM_FONTS,
+      colors: {
+        primary: colors.accent,
+        background: colors.background,
+        card: colors.background,
+        text: colors.text,
+        border: colors.separator,
+        notification: colors.danger,
+      },
+    }),
+    [colors, isDark],
+  );
+}

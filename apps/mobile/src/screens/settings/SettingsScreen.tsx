@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { RowCard } from '../../components/layout/Card';
+import { ListRow } from '../../components/layout/ListRow';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { Section } from '../../components/layout/Section';
+import { TabScreen } from '../../components/layout/TabScreen';
+
+export function SettingsScreen(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <TabScreen title="Settings">
+      <ScrollScreen>
+        <Section title="Your concerts">
+          <RowCard>
+            <ListRow
+              icon={Users}
+              title="Artists and venues"
+              onPress={() => navigation.navigate('ArtistsAndVenues')}
+            />
+            <ListRow
+              icon={Trash}
+              title="Recently deleted"
+              onPress={() => navigation.navigate('RecentlyDeleted')}
+            />
+          </RowCard>
+        </Section>
+        <RowCard>
+          <ListRow
+            icon={Info}
+            title="About"
+            value="Privacy and credits"
+            onPress={() => navigation.navigate('About')}
+          />
+        </RowCard>
+      </ScrollScreen>
+    </TabScreen>
+  );
+}

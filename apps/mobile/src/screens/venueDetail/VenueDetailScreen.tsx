@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { HeroEventList } from '../../components/events/HeroEventList';
+import { Hero } from '../../components/headers/Hero';
+import { Card } from '../../components/layout/Card';
+import { Figure, TotalFigures } from '../../components/layout/Figures';
+import { MissingRecordState } from '../../components/states/MissingRecordState';
+import { QueryContent } from '../../components/states/QueryContent';
+import { getYear } from '../../domain/dates';
+import { getEventTotals } from '../../domain/events/eventRelations';
+import { findFirstCompletedEvent } from '../../domain/events/eventStatus';
+import type { RecordGroup } from '../../domain/events/grouping';
+import { listVenueGroups } from '../../domain/events/suggestions';
+import type { Venue } from '../../domain/records';
+import { formatLocation } from '../../domain/venues/countries';
+import { useCatalog } from '../../hooks/records/catalog';
+import { useEventRowContext } from '../../hooks/records/useEventRowContext';
+import { useRecordEditing } from '../../hooks/records/useRecordEditing';
+import type { ScreenProps } from '../../navigation/routes/routeParameters';
+
+export function VenueDetailScreen({ route }: ScreenProps<'VenueDetail'>): ReactNode {
+  const catalogQuery = useCatalog();
+  return (
+    <QueryContent query={catalogQuery} subject="this venue">
+      {(catalog) => {
+        const group = listVenueGroups(catalog).find(({ record }) => record.id === route.params.venueId);
+        return group ? <VenueDetail group={group} /> : <MissingRecordState noun="venue" />;
+      }}
+    </QueryContent>
+  );
+}
+
+function VenueDetail({ group }: { group: RecordGroup<Venue> }): ReactNode {
+  const { record: venue, events } = group;
+  const rowContext = useEventRowContext();
+  const editing = useRecordEditing(group);
+  const firstEvent = findFirstCompletedEvent(events, rowContext.today);
+
+  return (
+    <HeroEventList
+      title={venue.name}
+      hero={<Hero title={venue.name} subtitle={formatLocation(venue.city, venue.countryCode)} />}
+      editing={editing}
+      events={events}
+      rowContext={rowContext}
+      rowScope="venue"
+    >
+      <Card>
+        <TotalFigures totals={getEventTotals(events)} keys={['eventCount', 'artistCount']}>
+          {firstEvent && <Figure value={String(getYear(firstEvent.date))} label="first visit" />}
+        </TotalFigures>
+      </Card>
+    </HeroEventList>
+  );
+}

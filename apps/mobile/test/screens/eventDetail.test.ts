@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { chooseMenuAction, getButton, pressButton, pressDialogButton } from '../support/interactions';
+import { listStoredEvents, renderApp } from '../support/renderApp';
+
+async function openEvent(events) {
+  const context = await renderApp({ events });
+  await pressButton(/, 10 June 2023/);
+  return context;
+}
+
+test('the event is numbered overall and for its headliner, without cancelled events', async () => {
+  await openEvent([
+    {},
+    { date: '2020' },
+    { date: '2021', artistNames: ['Ferro'] },
+    { date: '2022', cancelled: true },
+  ]);
+
+  expect(screen.getByText('Concert no. 3 · 2nd time with this artist')).toBeOnTheScreen();
+});
+
+test('the setlist counts songs without blank lines', async () => {
+  await openEvent([{ setlist: 'Salt\n\nUndertow' }]);
+
+  expect(screen.getByText('2 songs')).toBeOnTheScreen();
+});
+
+test('a long line-up expands on request', async () => {
+  await openEvent([{ artistNames: Array.from({ length: 8 }, (_, index) => `Act ${index + 1}`) }]);
+
+  await pressButton('Show all 8 artists');
+
+  expect(getButton('Act 8')).toBeOnTheScreen();
+});
+
+test('"Add another date" copies artists, role and tour, but not the note', async () => {
+  const context = await openEvent([{ role: 'played', tourName: 'Low Tide', note: 'Sold out' }]);
+
+  await pressButton(/^Add another date/);
+  await pressButton('Choose a venue');
+  await pressButton(/^Harbour Hall, /);
+  await pressButton('Save');
+
+  const [copy, original] = await listStoredEvents(context);
+  expect(copy).toMatchObject({
+    date: '2023-06-11',
+    artistIds: original.artistIds,
+    role: 'played',
+    tourName: 'Low Tide',
+    note: null,
+  });
+});
+
+test('deleting the event returns to the list', async () => {
+  await openEvent([{}]);
+
+  await pressButton('More actions');
+  await chooseMenuAction('Delete concert');
+  await pressDialogButton('Delete');
+
+  expect(screen.getByText('No concerts yet')).toBeOnTheScreen();
+});

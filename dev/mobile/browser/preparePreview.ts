@@ -1,0 +1,50 @@
+import { openExpoSqlConnection } from '../../../apps/mobile/src/adapters/storage/expoSqlConnection';
+import type { Dependencies } from '../../../apps/mobile/src/ports/dependencies';
+import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
+import { fakeDeviceOptionsSchema } from '../fakes/fakeDeviceOptions';
+import { sampleDataOptionsSchema, seedSampleData } from '../sampleData/seedSampleData';
+import { BrowserDateField } from './BrowserDateField';
+import { createBrowserPhotoFileStore } from './browserPhotoFileStore';
+import { createBrowserStorage } from './browserStorage';
+import { createPreviewPlaceSearch } from './previewPlaceSearch';
+
+/** Resolves to false if another tab holds the lock. This tab holds it until it closes. */
+function acquireTabLock(): Promise<boolean> {
+  return new Promise((resolve) => {
+    // The timeout covers a reload, during which the previous page still holds the lock.
+    navigator.locks
+      .request('preview', { signal: AbortSignal.timeout(3000) }, () => new Promise(() => resolve(true)))
+      .catch(() => resolve(false));
+  });
+}
+
+/** Builds the dependencies that the URL parameters describe. Returns null if another tab runs the preview. */
+export async function preparePreview(
+  searchParameters: URLSearchParams,
+): Promise<(Dependencies & FakeDevice) | null> {
+  if (!(await acquireTabLock())) return null;
+
+  const parameters = Object.fromEntries(searchParameters);
+  const sampleDataOptions = sampleDataOptionsSchema.parse(parameters);
+  const fakeDevice = createFakeDevice(fakeDeviceOptionsSchema.parse(parameters));
+  // Each data set is a separate installation, so that sample data never mixes with a user's own.
+  const namespace = sampleDataOptions.data;
+
+  const dependencies = {
+    ...fakeDevice,
+    clock: { getNow: () => new Date() },
+    generateId: () => crypto.randomUUID(),
+    locale: navigator.language,
+    openSqlConnection: (fileName: string) => openExpoSqlConnection(`${namespace}-${fileName}`),
+    secureStorage: createBrowserStorage(`${namespace}/secure`),
+    preferenceStorage: createBrowserStorage(`${namespace}/preferences`),
+    photoFileStore: await createBrowserPhotoFileStore(namespace),
+    placeSearch: createPreviewPlaceSearch(),
+    DateField: BrowserDateField,
+  };
+  await seedSampleData(dependencies, sampleDataOptions);
+
+  // End-to-end tests and the browser console inspect the fakes through this global.
+  Object.assign(globalThis, { fakeDevice });
+  return dependencies;
+}
