@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { readCities } from './gazetteer/geonames';
-import { GAZETTEER_PATH, listBundledVenueFiles } from './gazetteer/paths';
-import { readVenueFile } from './gazetteer/venueCsv';
+import { GAZETTEER_PATH } from './gazetteer/paths';
+import { readVenues } from './gazetteer/venueCsv';
 import { writeGazetteer } from './gazetteer/writeGazetteer';
 
 const { values, positionals: extraVenuePaths } = parseArgs({
@@ -9,7 +9,7 @@ const { values, positionals: extraVenuePaths } = parseArgs({
   options: { output: { type: 'string', default: GAZETTEER_PATH } },
 });
 
-const venues = [...listBundledVenueFiles(), ...extraVenuePaths].flatMap(readVenueFile);
+const venues = readVenues(extraVenuePaths);
 const cities = readCities();
 const { venueCount, byteCount } = writeGazetteer(values.output, cities, venues);
 const sizeMb = (byteCount / 1e6).toFixed(1);

@@ -30,6 +30,11 @@ function readRegionNames(): Map<string, string> {
   return new Map(regions.map((region) => [region.code, region.name]));
 }
 
+/** GeoNames lists codes such as USA (Concord) and HEL (Helsinki) as names. Initials such as NYC are names. */
+function isAirportCode(alias: string, cityName: string): boolean {
+  return /^[A-Z]{3}$/.test(alias) && alias !== cityName.replace(/[^A-Z]/g, '');
+}
+
 function parseCity(line: string, regionNames: Map<string, string>): CityRecord | null {
   const fields = line.split('\t');
   const getField = (column: keyof typeof COLUMN_INDEXES): string => fields[COLUMN_INDEXES[column]] ?? '';
@@ -41,7 +46,9 @@ function parseCity(line: string, regionNames: Map<string, string>): CityRecord |
   return {
     id: `geonames:${getField('id')}`,
     name: getField('name'),
-    aliases: [getField('asciiName'), ...alternateNames].filter(Boolean),
+    aliases: [getField('asciiName'), ...alternateNames].filter(
+      (alias) => alias !== '' && !isAirportCode(alias, getField('name')),
+    ),
     city: getField('name'),
     region: regionNames.get(`${getField('countryCode')}.${getField('regionCode')}`) ?? null,
     regionCode: getField('regionCode') || null,

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { z } from 'zod';
 import { normalizeLine } from '../../src/domain/text';
 import type { Place } from '../../src/domain/venues/places';
+import { listBundledVenueFiles } from './paths';
 
 export const ALIAS_SEPARATOR = '|';
 
@@ -51,6 +52,11 @@ export function readVenueFile(filePath: string): VenueRecord[] {
       lng,
     };
   });
+}
+
+/** Reads the files of the data directory, then those at `extraPaths`. */
+export function readVenues(extraPaths: readonly string[]): VenueRecord[] {
+  return [...listBundledVenueFiles(), ...extraPaths].flatMap(readVenueFile);
 }
 
 export function formatVenueCsv(rows: VenueCsvRow[]): string {

@@ -49,7 +49,7 @@ function selectByKeyCompletion(kind: PlaceKind, prefix: string): IdQuery {
 function selectByTokenPrefix(kind: PlaceKind, prefix: string): IdQuery {
   const tokenMatches: IdQuery = sql`SELECT placeId FROM placeTokens
     WHERE kind = ${PLACE_KINDS[kind]} AND token BETWEEN ${prefix} AND ${prefix + LAST_CODE_POINT}`;
-  // Alternate names of up to three ASCII letters are mostly airport codes.
+  // A prefix of up to three ASCII letters equals some city's alternate name mostly by chance.
   if (kind === 'city' || /^\w{1,3}$/.test(prefix)) return tokenMatches;
   return sql`SELECT placeId FROM (${tokenMatches}
     UNION ALL SELECT id FROM places WHERE cityId IN (${selectByKeyCompletion('city', prefix)}))`;

@@ -1,0 +1,74 @@
+import { groupByKey, memoizeByIdentity } from '../../collections';
+import type { IsoDate } from '../../records';
+import { listColumnNames, listExamples } from '../columns/tableColumns';
+import { parseDateText, type ParsedDate } from '../dates/dateParsing';
+import { hasArtistColumn, type ColumnField, type ImportOptions } from '../importOptions';
+import { memoizeByText } from '../lookups';
+import { isPlaceholder } from '../table/cells';
+import { listDataRows, type ImportTable, type TableRow } from '../table/importTable';
+import { inferRatingScale } from './ratings';
+
+/** Everything that reading a row needs besides the row, derived once per plan. */
+export interface RowContext {
+  rows: TableRow[];
+  options: ImportOptions;
+  today: IsoDate;
+  isOwnExport: boolean;
+  columnNames: string[];
+  /** Content beyond this many cells indicates an unquoted delimiter. */
+  maxCellCount: number;
+  defaultArtistNames: string[];
+  ratingScale: number;
+  parseDate: (text: string) => ParsedDate;
+  /** The cells of the columns that map to `field`, without blanks and placeholders. */
+  listCells: (row: TableRow, field: ColumnField) => readonly string[];
+  /** The first of `listCells`, or an empty string. */
+  getCell: (row: TableRow, field: ColumnField) => string;
+  getColumnName: (field: ColumnField) => string;
+}
+
+const NO_CELLS: readonly string[] = [];
+const RATING_SAMPLE_SIZE = 1000;
+
+/** The cache outlives a plan, so changing an option does not parse the dates again. */
+const getDateParser = memoizeByIdentity<ImportTable, RowContext['parseDate']>(() =>
+  memoizeByText(parseDateText),
+);
+
+export function createRowContext(table: ImportTable, options: ImportOptions, today: IsoDate): RowContext {
+  const { columnMapping, hasHeader } = options;
+  const { isOwnExport } = table;
+  const rows = listDataRows(table, hasHeader);
+  const columnNames = listColumnNames(table, hasHeader);
+  const indexesByField = groupByKey([...columnMapping.keys()], (index) => columnMapping[index]);
+  const hasCountryCodes = indexesByField
+    .get('country')
+    ?.some((index) => listExamples(rows, index).every((text) => text.length === 2));
+  const ratingCells =
+    indexesByField.get('rating')?.flatMap((index) => rows.map((row) => row.cells[index] ?? '')) ?? [];
+
+  function hasValue(cell: string, field: ColumnField): boolean {
+    if (cell === 'NA' && field === 'country' && hasCountryCodes) return true;
+    return cell !== '' && (isOwnExport || !isPlaceholder(cell));
+  }
+
+  function listCells(row: TableRow, field: ColumnField): readonly string[] {
+    const cells = indexesByField.get(field)?.map((index) => row.cells[index] ?? '');
+    return cells?.filter((cell) => hasValue(cell, field)) ?? NO_CELLS;
+  }
+
+  return {
+    rows,
+    options,
+    today,
+    isOwnExport,
+    columnNames,
+    maxCellCount: hasHeader ? table.headerRow.cells.length : table.columnCount,
+    defaultArtistNames: hasArtistColumn(columnMapping) ? [] : [options.artistName],
+    ratingScale: inferRatingScale(ratingCells.filter(Boolean).slice(0, RATING_SAMPLE_SIZE)),
+    parseDate: getDateParser(table),
+    listCells,
+    getCell: (row, field) => listCells(row, field)[0] ?? '',
+    getColumnName: (field) => columnNames[columnMapping.indexOf(field)] ?? '',
+  };
+}
