@@ -1,2 +1,6 @@
-// Loads Node's types before Expo's, which declare every environment variable as `any`.
-/// <reference types="node" />
+// Expo declares every environment variable as `any`. The first index signature wins, and this file loads first.
+declare namespace NodeJS {
+  interface ProcessEnv {
+    [name: string]: string | undefined;
+  }
+}

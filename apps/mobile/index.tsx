@@ -5,6 +5,9 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import gazetteerAssetId from './assets/gazetteer/gazetteer.db';
+import { createExpoCalendar } from './src/adapters/calendar/expoCalendar';
+import { createExpoPhotoLibrary } from './src/adapters/photos/expoPhotoLibrary';
+import { createNativePhotoPicker } from './src/adapters/photos/nativePhotoPicker';
 import { createExpoGeocoder } from './src/adapters/places/expoGeocoder';
 import { openGazetteerAsset } from './src/adapters/places/gazetteerAsset';
 import {
@@ -42,6 +45,9 @@ const dependencies: Dependencies = {
   geocoder: createExpoGeocoder(),
 
   photoFileStore: createExpoPhotoFileStore(),
+  photoLibrary: createExpoPhotoLibrary(),
+  photoPicker: createNativePhotoPicker(),
+  calendar: createExpoCalendar(),
 };
 
 function ProductionApp(): ReactNode {

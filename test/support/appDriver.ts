@@ -57,10 +57,32 @@ export function createAppDriver(page) {
       await row.hover();
       const { x, y, width, height } = await row.boundingBox();
       const [startX, endX] = direction === 'right' ? [x + 30, x + width - 30] : [x + width - 30, x + 30];
-      await page.mouse.move(startX, y + height / 2);
+      await app.dragPointer({ x: startX, y: y + height / 2 }, { x: endX, y: y + height / 2 });
+    },
+
+    async dragPointer(start, end) {
+      await page.mouse.move(start.x, start.y);
       await page.mouse.down();
-      await page.mouse.move(endX, y + height / 2, { steps: 12 });
+      await page.mouse.move(end.x, end.y, { steps: 12 });
       await page.mouse.up();
+    },
+
+    /** Opens the newest event with `title` through the search, so that it need not be on screen. */
+    async openEvent(title) {
+      await app.pressButton('Search');
+      await app.fillField('Artist, venue, city, note…', title);
+      await expect(app.getButton(/^Next up/)).toBeHidden();
+      const rows = await app.getButton(new RegExp(`^${title},`)).all();
+      const rowTops = await Promise.all(rows.map(async (row) => (await row.boundingBox()).y));
+      await rows[rowTops.indexOf(Math.min(...rowTops.filter((top) => top > 0)))].click();
+    },
+
+    async chooseFiles(buttonName, files) {
+      const [fileChooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        app.pressButton(buttonName),
+      ]);
+      await fileChooser.setFiles(files);
     },
 
     async scrollDown(distance) {

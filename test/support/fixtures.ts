@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createAppDriver } from './appDriver';
 
-/** Messages that libraries log only in the browser. */
+/** Messages from the browser or development builds of libraries. */
 const LIBRARY_MESSAGES = [
   // React Navigation
   /props\.pointerEvents is deprecated/,
@@ -9,6 +9,10 @@ const LIBRARY_MESSAGES = [
   /Reduced motion setting is enabled/,
   // LegendList forwards these ScrollView props, which the phone needs, to a DOM element.
   /React does not recognize .* (keyboardShouldPersistTaps|keyboardDismissMode)/,
+  // LegendList sizes its row pool for the first data, and logs this hint when a short list grows.
+  /No unused container available/,
+  // The toast library's custom animations are not supported in a browser.
+  /Couldn't load entering\/exiting animation/,
   // The action sheet
   /`useNativeDriver` is not supported|BackHandler is not supported on web/,
 ];

@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppToaster } from './components/states/AppToaster';
 import { useDisplayFonts } from './components/text/useDisplayFonts';
 import { layoutStyles, useTheme } from './components/theme';
+import { usePhotoMatching } from './hooks/photos/usePhotoMatching';
 import { createQueryClient } from './hooks/queryClient';
 import { DependenciesContext } from './hooks/useDependencies';
 import { OwnerDatabaseContext } from './hooks/useServiceContext';
@@ -15,6 +16,12 @@ import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Dependencies } from './ports/dependencies';
 import { FatalErrorScreen } from './screens/fatalError/FatalErrorScreen';
+
+/** A separate component, so that its state changes do not render the navigator again. */
+function BackgroundTasks(): ReactNode {
+  usePhotoMatching();
+  return null;
+}
 
 function AppContent(): ReactNode {
   const areFontsSettled = useDisplayFonts();
@@ -29,6 +36,7 @@ function AppContent(): ReactNode {
     <OwnerDatabaseContext key={ownerDatabase.ownerId} value={ownerDatabase}>
       <QueryClientProvider client={queryClient}>
         <RootNavigator />
+        <BackgroundTasks />
       </QueryClientProvider>
     </OwnerDatabaseContext>
   );

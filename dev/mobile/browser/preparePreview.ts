@@ -5,6 +5,7 @@ import { fakeDeviceOptionsSchema } from '../fakes/fakeDeviceOptions';
 import { sampleDataOptionsSchema, seedSampleData } from '../sampleData/seedSampleData';
 import { BrowserDateField } from './BrowserDateField';
 import { createBrowserPhotoFileStore } from './browserPhotoFileStore';
+import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserStorage } from './browserStorage';
 import { createPreviewPlaceSearch } from './previewPlaceSearch';
 
@@ -26,9 +27,11 @@ export async function preparePreview(
 
   const parameters = Object.fromEntries(searchParameters);
   const sampleDataOptions = sampleDataOptionsSchema.parse(parameters);
-  const fakeDevice = createFakeDevice(fakeDeviceOptionsSchema.parse(parameters));
   // Each data set is a separate installation, so that sample data never mixes with a user's own.
   const namespace = sampleDataOptions.data;
+  const deviceDefaults = sampleDataOptions.data === 'none' ? {} : { photos: 'granted' };
+  const deviceOptions = fakeDeviceOptionsSchema.parse({ ...deviceDefaults, ...parameters });
+  const fakeDevice = createFakeDevice(deviceOptions, createBrowserStorage(`${namespace}/system`));
 
   const dependencies = {
     ...fakeDevice,
@@ -39,6 +42,7 @@ export async function preparePreview(
     secureStorage: createBrowserStorage(`${namespace}/secure`),
     preferenceStorage: createBrowserStorage(`${namespace}/preferences`),
     photoFileStore: await createBrowserPhotoFileStore(namespace),
+    photoPicker: createBrowserPhotoPicker(),
     placeSearch: createPreviewPlaceSearch(),
     DateField: BrowserDateField,
   };

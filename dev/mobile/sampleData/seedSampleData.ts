@@ -1,12 +1,18 @@
 import { z } from 'zod';
+import { loadCatalog } from '../../../apps/mobile/src/database/records/catalogRepository';
 import { getLocalDate } from '../../../apps/mobile/src/domain/dates';
 import type { IsoDate } from '../../../apps/mobile/src/domain/records';
 import type { Dependencies } from '../../../apps/mobile/src/ports/dependencies';
 import { openOwnerDatabase } from '../../../apps/mobile/src/services/openOwnerDatabase';
+import { addManualPhotos } from '../../../apps/mobile/src/services/photos/photoEditing';
 import { loadPreferences, updatePreferences } from '../../../apps/mobile/src/services/preferences';
+import type { ServiceContext } from '../../../apps/mobile/src/services/serviceContext';
+import type { FakeDevice } from '../fakes/fakeDevice';
+import { createStagePhotoUri } from '../fakes/photos/stagePhoto';
 import { createDatasetFromDrafts } from './draftDataset';
 import { generateDataset, insertDataset, type Dataset } from './generatedDataset';
 import { createLongNameEvents } from './longNameEvents';
+import { createSampleAssets } from './sampleAssets';
 import { createSampleEvents } from './sampleEvents';
 
 export const sampleDataOptionsSchema = z.object({
@@ -24,12 +30,27 @@ function createDataset({ data, events, seed, profile }: SampleDataOptions, today
   return createDatasetFromDrafts(data === 'long' ? createLongNameEvents(today) : createSampleEvents(today));
 }
 
-/** Fills the database on the first launch of an installation with sample data. */
-export async function seedSampleData(dependencies: Dependencies, options: SampleDataOptions): Promise<void> {
-  if (options.data === 'none' || (await loadPreferences(dependencies)).hasSeenWelcome) return;
+async function fillDatabase(context: ServiceContext, dataset: Dataset): Promise<void> {
+  await insertDataset(context.database, dataset);
+  const eventWithSetlist = dataset.events.find((event) => event.setlist !== null);
+  if (eventWithSetlist) await addManualPhotos(context, eventWithSetlist.id, [createStagePhotoUri('manual')]);
+  await updatePreferences(context, { hasSeenWelcome: true });
+}
 
-  const { database } = await openOwnerDatabase(dependencies, null);
-  await insertDataset(database, createDataset(options, getLocalDate(dependencies.clock.getNow())));
-  await database.destroy();
-  await updatePreferences(dependencies, { hasSeenWelcome: true });
+/** Fills the database on the first launch, and the fake photo library, which is in memory, on every launch. */
+export async function seedSampleData(
+  dependencies: Dependencies & FakeDevice,
+  options: SampleDataOptions,
+): Promise<void> {
+  if (options.data === 'none') return;
+
+  const today = getLocalDate(dependencies.clock.getNow());
+  const context = { ...dependencies, ...(await openOwnerDatabase(dependencies, null)) };
+  if (!(await loadPreferences(context)).hasSeenWelcome)
+    await fillDatabase(context, createDataset(options, today));
+  if (options.data !== 'random') {
+    const { events } = await loadCatalog(context.database);
+    dependencies.photoLibrary.assets.setValue(createSampleAssets(events, today));
+  }
+  await context.database.destroy();
 }

@@ -2,7 +2,8 @@ import type { EventDate, IsoDate, IsoDateTime } from './records';
 
 export type DatePrecision = 'day' | 'month' | 'year';
 
-export const DAY_MS = 86_400_000;
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 export const MONTHS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 export interface DateParts {

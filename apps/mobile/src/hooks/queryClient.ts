@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { MutationCache, QueryClient, type QueryKey, type UseMutationResult } from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 
 declare module '@tanstack/react-query' {
@@ -26,4 +26,10 @@ export function createQueryClient(): QueryClient {
       },
     }),
   });
+}
+
+/** Cancels first: invalidation alone reuses a running first load, which may have read the data before the change. */
+export async function reloadQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
 }

@@ -10,6 +10,8 @@ import { ArtistsAndVenuesScreen } from '../screens/artistsAndVenues/ArtistsAndVe
 import { EventDetailScreen } from '../screens/eventDetail/EventDetailScreen';
 import { EventEditorScreen } from '../screens/eventEditor/EventEditorScreen';
 import { MergeRecordScreen } from '../screens/mergeRecord/MergeRecordScreen';
+import { PhotoGridScreen } from '../screens/photoGrid/PhotoGridScreen';
+import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import { TourDetailScreen } from '../screens/tourDetail/TourDetailScreen';
 import { VenueDetailScreen } from '../screens/venueDetail/VenueDetailScreen';
@@ -62,6 +64,11 @@ export function RootNavigator(): ReactNode {
           options={{ title: 'Recently deleted' }}
         />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="PhotoGrid" component={PhotoGridScreen} options={{ title: 'Photos' }} />
+
+        <Stack.Group screenOptions={{ headerShown: false, animation: 'fade', gestureEnabled: false }}>
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        </Stack.Group>
 
         <Stack.Group screenOptions={{ presentation: 'modal', title: '', headerBackVisible: false }}>
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />

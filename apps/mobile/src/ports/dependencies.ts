@@ -1,7 +1,10 @@
 import type { ComponentType } from 'react';
+import type { Calendar } from './calendar';
 import type { Clock } from './clock';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { PhotoFileStore } from './photos/photoFileStore';
+import type { PhotoLibrary } from './photos/photoLibrary';
+import type { PhotoPicker } from './photos/photoPicker';
 import type { Geocoder } from './places/geocoder';
 import type { PlaceSearch } from './places/placeSearch';
 import type { SqlConnection } from './sqlConnection';
@@ -34,4 +37,7 @@ export interface Dependencies {
   geocoder: Geocoder;
 
   photoFileStore: PhotoFileStore;
+  photoLibrary: PhotoLibrary;
+  photoPicker: PhotoPicker;
+  calendar: Calendar;
 }

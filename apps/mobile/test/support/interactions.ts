@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { ActionSheetIOS, AppState, Platform } from 'react-native';
 
-const IDLE_STEP_COUNT = 6;
-const IDLE_STEP_MS = 20;
+const IDLE_STEP_COUNT = 5;
+const IDLE_STEP_MS = 40;
 const MENU_ANIMATION_MS = 500;
 
 const elementsWithLayout = new WeakSet();
@@ -13,12 +13,15 @@ function isInsideScrollView({ parent }) {
 
 /** The test renderer has no layout, and LegendList shows no rows before it and its rows have one. */
 function emitMissingLayouts() {
-  const elements = screen.UNSAFE_root.findAll((node) => typeof node.type === 'string' && node.props.onLayout);
-  for (const element of elements.filter((candidate) => !elementsWithLayout.has(candidate))) {
+  const elements = screen.UNSAFE_root.findAll(
+    (node) => typeof node.type === 'string' && node.props.onLayout && !elementsWithLayout.has(node),
+  );
+  for (const element of elements) {
     elementsWithLayout.add(element);
     const layout = { x: 0, y: 0, width: 390, height: isInsideScrollView(element) ? 64 : 844 };
     element.props.onLayout({ nativeEvent: { layout } });
   }
+  return elements.length;
 }
 
 export function advanceTimers(durationMs) {
@@ -27,9 +30,11 @@ export function advanceTimers(durationMs) {
 
 /** Lets queries, effects and layout events run, each of which can start the next. */
 export async function waitUntilIdle() {
-  for (let step = 0; step < IDLE_STEP_COUNT; step++) {
+  let idleStepCount = 0;
+  while (idleStepCount < IDLE_STEP_COUNT) {
     await advanceTimers(IDLE_STEP_MS);
-    await act(async () => emitMissingLayouts());
+    const layoutCount = await act(async () => emitMissingLayouts());
+    idleStepCount = layoutCount === 0 ? idleStepCount + 1 : 0;
   }
 }
 

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { toast } from 'sonner-native';
 import { createFakeDevice } from '../../../../dev/mobile/fakes/fakeDevice';
 import { fakeDeviceOptionsSchema } from '../../../../dev/mobile/fakes/fakeDeviceOptions';
+import { createMemoryStorage } from '../../../../dev/mobile/fakes/memoryStorage';
 import { addFixedPlaces } from '../../../../dev/mobile/fakes/places/fixedPlaces';
 import { FakeDialogHost } from '../../../../dev/mobile/fakes/system/FakeDialogHost';
 import { openNodeSqlConnection } from '../../../../dev/node/nodeSqlConnection';
@@ -37,7 +38,7 @@ beforeEach(() => {
 
 /** A device past Welcome, whose real SQLite database holds `events`. `device` selects the states of the fakes. */
 export async function createTestDevice({ events = [], preferences = {}, device = {}, overrides = {} } = {}) {
-  const fakeDevice = createFakeDevice(fakeDeviceOptionsSchema.parse(device));
+  const fakeDevice = createFakeDevice(fakeDeviceOptionsSchema.parse(device), createMemoryStorage());
   const context = await createTestContext({
     ...fakeDevice,
     locale: 'en-GB',

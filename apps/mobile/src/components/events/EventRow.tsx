@@ -1,3 +1,5 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import type { EventRowContext } from '../../domain/events/eventRowContext';
@@ -32,7 +34,20 @@ export function EventRow({ event, context, scope, isYearVisible }: EventRowProps
     <SwipeableRow
       label={labelParts.filter(Boolean).join(', ')}
       onPress={() => context.onSelect(event)}
-      leadingActions={[]}
+      leadingActions={[
+        {
+          label: 'Add to calendar',
+          icon: CalendarPlus,
+          backgroundColor: fixedColors.calendarAction,
+          onPress: () => context.onAddToCalendar(event),
+        },
+        {
+          label: 'Route',
+          icon: Navigation,
+          backgroundColor: fixedColors.routeAction,
+          onPress: () => context.onRoute(event),
+        },
+      ]}
       trailingActions={[
         {
           label: 'Delete',
@@ -42,7 +57,13 @@ export function EventRow({ event, context, scope, isYearVisible }: EventRowProps
         },
       ]}
     >
-      <EventRowContent event={event} scope={scope} isYearVisible={isYearVisible} badges={badges} />
+      <EventRowContent
+        event={event}
+        scope={scope}
+        isYearVisible={isYearVisible}
+        badges={badges}
+        photoUri={context.coverPhotoUris?.get(event.id)}
+      />
     </SwipeableRow>
   );
 }

@@ -1,4 +1,5 @@
 import englishCountryNames from 'i18n-iso-countries/langs/en.json';
+import type { VenueFields } from '../records';
 import { getSearchKey } from '../search';
 
 export interface Country {
@@ -45,6 +46,11 @@ export function getCountryName(countryCode: string): string {
 /** "Hamburg, Germany". Empty if both parts are null. */
 export function formatLocation(cityOrRegion: string | null, countryCode: string | null): string {
   return [cityOrRegion, countryCode && getCountryName(countryCode)].filter(Boolean).join(', ');
+}
+
+/** "Harbour Hall, Hamburg, Germany". */
+export function formatVenueAddress({ name, city, countryCode }: VenueFields): string {
+  return [name, formatLocation(city, countryCode)].filter(Boolean).join(', ');
 }
 
 /** Accepts a country's code or any of its English names. */

@@ -1,6 +1,6 @@
 import type { VenueFields } from '../records';
 import { hasCoordinates } from './coordinates';
-import { formatLocation } from './countries';
+import { formatVenueAddress } from './countries';
 
 export type MapsProvider = 'apple' | 'google';
 
@@ -14,8 +14,6 @@ export function buildRouteUrl(venue: VenueFields, provider: MapsProvider): strin
   const destination =
     venue.locationPrecision === 'exact' && hasCoordinates(venue)
       ? [venue.lat, venue.lng].join(provider === 'apple' ? ',' : '%2C')
-      : encodeURIComponent(
-          [venue.name, formatLocation(venue.city, venue.countryCode)].filter(Boolean).join(', '),
-        );
+      : encodeURIComponent(formatVenueAddress(venue));
   return ROUTE_URL_PREFIXES[provider] + destination;
 }

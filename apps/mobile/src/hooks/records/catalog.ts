@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useMemo } from 'react';
 import { loadCatalog } from '../../database/records/catalogRepository';
 import type { Catalog } from '../../domain/records';
+import { reloadQueries } from '../queryClient';
 import { useServiceContext } from '../useServiceContext';
 
 export const recordKeys = {
@@ -26,9 +27,8 @@ export function useCatalogCache(): CatalogCache {
   const queryClient = useQueryClient();
 
   return useMemo(() => {
-    async function reloadCatalog(): Promise<void> {
-      await queryClient.cancelQueries({ queryKey: recordKeys.all });
-      await queryClient.invalidateQueries({ queryKey: recordKeys.all });
+    function reloadCatalog(): Promise<void> {
+      return reloadQueries(queryClient, recordKeys.all);
     }
 
     async function patchCatalog(applyChange: (catalog: Catalog) => Catalog): Promise<void> {

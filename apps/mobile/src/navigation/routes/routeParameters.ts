@@ -1,7 +1,16 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TourReference } from '../../domain/events/eventRelations';
-import type { Artist, ArtistId, EventDraft, EventId, Venue, VenueDraft, VenueId } from '../../domain/records';
+import type {
+  Artist,
+  ArtistId,
+  EventDraft,
+  EventId,
+  PhotoId,
+  Venue,
+  VenueDraft,
+  VenueId,
+} from '../../domain/records';
 
 interface EventEditorParameters {
   /** The initial values. With an id, the editor changes that event. */
@@ -32,6 +41,10 @@ export type RootStackParameters = {
   VenueEditor: { venue: VenueDraft };
   ArtistEditor: { artist: Artist };
   MergeRecord: { source: Artist | Venue };
+
+  /** With `selectedIds`, the grid opens in selection mode. */
+  PhotoGrid: { eventId: EventId; selectedIds?: PhotoId[] };
+  PhotoViewer: { eventId: EventId; initialIndex: number };
 
   ArtistsAndVenues: undefined;
   RecentlyDeleted: undefined;

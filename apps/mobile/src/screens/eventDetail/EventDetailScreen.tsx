@@ -16,10 +16,13 @@ import { spacing } from '../../components/theme';
 import { formatSupportNames, getEventTitle } from '../../domain/events/eventTitle';
 import { createEventDraft, createNextDateDraft } from '../../domain/forms/eventForm';
 import type { EventSummary } from '../../domain/records';
+import { useCoverPhotoUris } from '../../hooks/photos/photos';
 import { useCatalog } from '../../hooks/records/catalog';
 import { useDeleteEvent } from '../../hooks/records/events';
 import type { ScreenProps } from '../../navigation/routes/routeParameters';
+import { EventActions } from './EventActions';
 import { EventFacts } from './EventFacts';
+import { EventPhotos } from './EventPhotos';
 import { LineUp } from './LineUp';
 import { Setlist } from './Setlist';
 import { VenueCard } from './VenueCard';
@@ -45,6 +48,7 @@ function EventDetail({ event, allEvents }: { event: EventSummary; allEvents: Eve
   const paddingBottom = useBottomPadding();
   const { isCollapsed, onScroll } = useHeroCollapse();
   const deleteEvent = useDeleteEvent(() => navigation.goBack());
+  const coverPhotoUri = useCoverPhotoUris()?.get(event.id);
   const title = getEventTitle(event);
 
   function addAnotherDate(): void {
@@ -64,10 +68,17 @@ function EventDetail({ event, allEvents }: { event: EventSummary; allEvents: Eve
           ],
         }}
       />
-      <Hero title={title} overline={event.tourName} subtitle={formatSupportNames(event)} />
+      <Hero
+        title={title}
+        overline={event.tourName}
+        subtitle={formatSupportNames(event)}
+        photoUri={coverPhotoUri}
+      />
       <View style={styles.content}>
         <EventFacts event={event} allEvents={allEvents} />
+        <EventActions event={event} />
         {event.note !== null && <AppText selectable>{event.note}</AppText>}
+        <EventPhotos event={event} />
         <VenueCard venue={event.venue} allEvents={allEvents} />
         <LineUp event={event} />
         {event.setlist !== null && <Setlist setlist={event.setlist} />}

@@ -8,12 +8,14 @@ import { ListRow } from '../../components/layout/ListRow';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Section } from '../../components/layout/Section';
 import { TabScreen } from '../../components/layout/TabScreen';
+import { PhotoSettings } from './PhotoSettings';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
   return (
     <TabScreen title="Settings">
       <ScrollScreen>
+        <PhotoSettings />
         <Section title="Your concerts">
           <RowCard>
             <ListRow
