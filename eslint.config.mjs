@@ -68,6 +68,17 @@ export default defineConfig([
       '@typescript-eslint/no-deprecated': 'error',
     },
   },
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external', 'internal'], 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
   {
     files: ['apps/*/src/**', 'apps/*/index.tsx', 'packages/*/src/**'],

@@ -8,6 +8,12 @@ import gazetteerAssetId from './assets/gazetteer/gazetteer.db';
 import { createExpoCalendar } from './src/adapters/calendar/expoCalendar';
 import { createExpoPhotoLibrary } from './src/adapters/photos/expoPhotoLibrary';
 import { createNativePhotoPicker } from './src/adapters/photos/nativePhotoPicker';
+import Constants from 'expo-constants';
+import { createExpoCamera } from './src/adapters/ar/expoCamera';
+import { createExpoCompass } from './src/adapters/ar/expoCompass';
+import { createExpoLocationService } from './src/adapters/ar/expoLocationService';
+import { createNativeMaps } from './src/adapters/map/nativeMaps';
+import { createExpoNetworkStatus } from './src/adapters/system/expoNetworkStatus';
 import { createExpoGeocoder } from './src/adapters/places/expoGeocoder';
 import { openGazetteerAsset } from './src/adapters/places/gazetteerAsset';
 import {
@@ -38,11 +44,16 @@ const dependencies: Dependencies = {
   hideSplashScreen: SplashScreen.hide,
   dialogs: createNativeDialogs(),
   haptics: createExpoHaptics(),
+  networkStatus: createExpoNetworkStatus(),
   externalLinks: createNativeExternalLinks(),
   DateField: NativeDateField,
 
   placeSearch: createGazetteer(() => openGazetteerAsset(gazetteerAssetId)),
   geocoder: createExpoGeocoder(),
+  maps: createNativeMaps({ hasAndroidApiKey: Constants.expoConfig?.extra?.hasAndroidMapsApiKey === true }),
+  camera: createExpoCamera(),
+  location: createExpoLocationService(),
+  compass: createExpoCompass(),
 
   photoFileStore: createExpoPhotoFileStore(),
   photoLibrary: createExpoPhotoLibrary(),

@@ -7,13 +7,16 @@ test('acceptance 1: a fresh install shows the empty state with an add button', a
   await expect(app.getButton('Add a concert')).toBeVisible();
 });
 
-test('acceptance 2: a new event appears under its year', async ({ app }) => {
+test('acceptance 2: a new event appears under its year, and the map shows one pin', async ({ app }) => {
   await app.launch();
 
   await app.addEvents([{ artist: 'Okra Sun', venue: 'Harbour Hall', date: '2023-06-10' }]);
 
   await expect(app.getByRole('heading', '2023, 1 concert')).toBeVisible();
   await expect(app.getButton('Okra Sun, Harbour Hall, Hamburg, 10 June 2023')).toBeVisible();
+  await app.openTab('Map');
+  await expect(app.getButton('Pin: Harbour Hall')).toBeInViewport();
+  await expect(app.getButton(/^(Pin:|Group of)/)).toHaveCount(1);
 });
 
 test('acceptance 3: saving without an artist is blocked with an error on that field', async ({ app }) => {

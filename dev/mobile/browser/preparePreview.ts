@@ -6,6 +6,7 @@ import { sampleDataOptionsSchema, seedSampleData } from '../sampleData/seedSampl
 import { BrowserDateField } from './BrowserDateField';
 import { createBrowserPhotoFileStore } from './browserPhotoFileStore';
 import { createBrowserPhotoPicker } from './browserPhotoPicker';
+import { forwardBrowserEvents } from './browserEvents';
 import { createBrowserStorage } from './browserStorage';
 import { createPreviewPlaceSearch } from './previewPlaceSearch';
 
@@ -46,6 +47,7 @@ export async function preparePreview(
     placeSearch: createPreviewPlaceSearch(),
     DateField: BrowserDateField,
   };
+  forwardBrowserEvents(fakeDevice);
   await seedSampleData(dependencies, sampleDataOptions);
 
   // End-to-end tests and the browser console inspect the fakes through this global.

@@ -7,14 +7,27 @@ import { createFakeGeocoder } from './places/fakeGeocoder';
 import { createFakeDialogs, type FakeDialogs } from './system/fakeDialogs';
 import { createFakeExternalLinks } from './system/fakeExternalLinks';
 import { createFakePermission } from './system/fakePermission';
+import { FakeCameraPreview } from './ar/FakeCameraPreview';
+import {
+  createFakeCompass,
+  createFakeLocationService,
+  type FakeCompass,
+  type FakeLocationService,
+} from './ar/fakeSensors';
+import { FakeAerialView } from './map/FakeAerialView';
+import { FakeMapView } from './map/FakeMapView';
+import { createFakeNetworkStatus, type FakeNetworkStatus } from './system/fakeNetworkStatus';
 
 export interface FakeDevice extends Pick<
   Dependencies,
-  'hideSplashScreen' | 'haptics' | 'externalLinks' | 'geocoder'
+  'hideSplashScreen' | 'haptics' | 'externalLinks' | 'geocoder' | 'maps' | 'camera'
 > {
   dialogs: FakeDialogs;
   photoLibrary: FakePhotoLibrary;
   calendar: FakeCalendar;
+  networkStatus: FakeNetworkStatus;
+  location: FakeLocationService;
+  compass: FakeCompass;
 }
 
 /** The device capabilities that the preview and the screen tests share. */
@@ -29,5 +42,13 @@ export function createFakeDevice(options: FakeDeviceOptions, storage: KeyValueSt
     geocoder: createFakeGeocoder(options.geocoder),
     photoLibrary: createFakePhotoLibrary(createFakePermission(system, 'photos', options.photos)),
     calendar: createFakeCalendar(system, options.calendar),
+    networkStatus: createFakeNetworkStatus(options.network === 'online'),
+    maps: options.maps === 'available' ? { MapView: FakeMapView, AerialView: FakeAerialView } : null,
+    camera: {
+      permission: createFakePermission(system, 'camera', options.camera),
+      Preview: FakeCameraPreview,
+    },
+    location: createFakeLocationService(system, options),
+    compass: createFakeCompass(options),
   };
 }

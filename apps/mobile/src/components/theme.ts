@@ -40,6 +40,7 @@ export const fixedColors = {
   onMediaSecondary: 'rgba(255, 255, 255, 0.85)',
   onMediaAccent: darkColors.ratingIcon,
   mediaBackground: darkColors.background,
+  mediaSurface: darkColors.surface,
   mediaOverlay: 'rgba(20, 18, 26, 0.78)',
   mediaSeparator: 'rgba(255, 255, 255, 0.28)',
   ticketPaper: '#FFF8EA',

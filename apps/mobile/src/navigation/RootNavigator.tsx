@@ -12,6 +12,11 @@ import { EventEditorScreen } from '../screens/eventEditor/EventEditorScreen';
 import { MergeRecordScreen } from '../screens/mergeRecord/MergeRecordScreen';
 import { PhotoGridScreen } from '../screens/photoGrid/PhotoGridScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
+import { AugmentedRealityScreen } from '../screens/augmentedReality/AugmentedRealityScreen';
+import { FlyOverScreen } from '../screens/flyOver/FlyOverScreen';
+import { NearbyVenuesScreen } from '../screens/nearbyVenues/NearbyVenuesScreen';
+import { PositionPickerScreen } from '../screens/positionPicker/PositionPickerScreen';
+import { VenueListScreen } from '../screens/venueList/VenueListScreen';
 import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import { TourDetailScreen } from '../screens/tourDetail/TourDetailScreen';
 import { VenueDetailScreen } from '../screens/venueDetail/VenueDetailScreen';
@@ -65,15 +70,34 @@ export function RootNavigator(): ReactNode {
         />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="PhotoGrid" component={PhotoGridScreen} options={{ title: 'Photos' }} />
+        <Stack.Screen
+          name="VenueList"
+          component={VenueListScreen}
+          options={({ route }) => ({
+            title: route.params.venueIds === 'unlocated' ? 'Not on the map yet' : 'Venues here',
+          })}
+        />
+        <Stack.Screen
+          name="NearbyVenues"
+          component={NearbyVenuesScreen}
+          options={{ title: 'Venues near you' }}
+        />
 
         <Stack.Group screenOptions={{ headerShown: false, animation: 'fade', gestureEnabled: false }}>
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="FlyOver" component={FlyOverScreen} />
+          <Stack.Screen name="AugmentedReality" component={AugmentedRealityScreen} />
         </Stack.Group>
 
         <Stack.Group screenOptions={{ presentation: 'modal', title: '', headerBackVisible: false }}>
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />
           <Stack.Screen name="VenueSearch" component={VenueSearchScreen} />
           <Stack.Screen name="VenueEditor" component={VenueEditorScreen} />
+          <Stack.Screen
+            name="PositionPicker"
+            component={PositionPickerScreen}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="ArtistEditor" component={ArtistEditorScreen} />
           <Stack.Screen name="MergeRecord" component={MergeRecordScreen} />
         </Stack.Group>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/text/Icon';
 import { useTheme } from '../components/theme';
 import { ConcertsScreen } from '../screens/concerts/ConcertsScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParameters } from './routes/routeParameters';
 
@@ -34,6 +36,7 @@ export function TabNavigator(): ReactNode {
       }}
     >
       <Tab.Screen name="Concerts" component={ConcertsScreen} options={getTabOptions(Ticket)} />
+      <Tab.Screen name="Map" component={MapScreen} options={getTabOptions(MapIcon)} />
       <Tab.Screen name="Settings" component={SettingsScreen} options={getTabOptions(Settings)} />
     </Tab.Navigator>
   );

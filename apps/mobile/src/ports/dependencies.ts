@@ -5,6 +5,9 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { PhotoFileStore } from './photos/photoFileStore';
 import type { PhotoLibrary } from './photos/photoLibrary';
 import type { PhotoPicker } from './photos/photoPicker';
+import type { Camera, Compass, LocationService } from './map/arDevices';
+import type { Maps } from './map/maps';
+import type { NetworkStatus } from './system/networkStatus';
 import type { Geocoder } from './places/geocoder';
 import type { PlaceSearch } from './places/placeSearch';
 import type { SqlConnection } from './sqlConnection';
@@ -30,11 +33,17 @@ export interface Dependencies {
   hideSplashScreen: () => void;
   dialogs: Dialogs;
   haptics: Haptics;
+  networkStatus: NetworkStatus;
   externalLinks: ExternalLinks;
   DateField: ComponentType<DateFieldProps>;
 
   placeSearch: PlaceSearch;
   geocoder: Geocoder;
+  /** Null in a build that cannot show a map. */
+  maps: Maps | null;
+  camera: Camera;
+  location: LocationService;
+  compass: Compass;
 
   photoFileStore: PhotoFileStore;
   photoLibrary: PhotoLibrary;

@@ -24,6 +24,10 @@ const SCRIM_COLORS = [
 const LONG_TITLE_LENGTH = 40;
 const ART_HEIGHT = 170;
 
+export function getTitleVariant(title: string): 'title' | 'section' {
+  return title.length > LONG_TITLE_LENGTH ? 'section' : 'title';
+}
+
 export function Hero({ title, overline, subtitle, photoUri }: HeroProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
@@ -39,11 +43,7 @@ export function Hero({ title, overline, subtitle, photoUri }: HeroProps): ReactN
           {overline}
         </AppText>
       ) : null}
-      <AppText
-        role="heading"
-        variant={title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
-        color="onMedia"
-      >
+      <AppText role="heading" variant={getTitleVariant(title)} color="onMedia">
         {title}
       </AppText>
       {subtitle ? (

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -18,10 +18,11 @@ interface MediaScreenProps {
 /** A dark, full-screen surface with floating controls, for photos, the fly-over and the camera. */
 export function MediaScreen({ topBar, bottomBar, children }: MediaScreenProps): ReactNode {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       {children}
       <View style={[layoutStyles.row, styles.bar, { top: insets.top + spacing.sm }]}>
         <IconButton label="Close" icon={X} variant="media" onPress={() => navigation.goBack()} />

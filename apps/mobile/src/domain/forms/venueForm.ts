@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '@concert-history/protocol/limits';
 import { boolean, object, string, type ObjectSchema, type StringSchema } from 'yup';
 import type { LocationPrecision, VenueDraft, VenueFields } from '../records';
-import { parseDegrees, type Coordinates } from '../venues/coordinates';
+import { hasCoordinates, parseDegrees, type Coordinates } from '../venues/coordinates';
 import { findCountry, getCountryName } from '../venues/countries';
 import { normalizeVenueFields } from '../venues/venueIdentity';
 import { createNameSchema, createTextSchema } from './textSchemas';
@@ -58,10 +58,16 @@ export function formatDegrees(degrees: number | null): string {
   return degrees === null ? '' : String(Number(degrees.toFixed(6)));
 }
 
+/** Null unless both coordinates are valid. */
+export function getFormPosition(values: Pick<VenueFormValues, 'lat' | 'lng'>): Coordinates | null {
+  const position = { lat: parseDegrees(values.lat, 'lat'), lng: parseDegrees(values.lng, 'lng') };
+  return hasCoordinates(position) ? position : null;
+}
+
 export function getFormPrecision(
   values: Pick<VenueFormValues, 'lat' | 'lng' | 'isApproximate'>,
 ): LocationPrecision {
-  if (parseDegrees(values.lat, 'lat') === null || parseDegrees(values.lng, 'lng') === null) return 'unknown';
+  if (getFormPosition(values) === null) return 'unknown';
   return values.isApproximate ? 'city' : 'exact';
 }
 

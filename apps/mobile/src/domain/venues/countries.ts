@@ -1,4 +1,5 @@
 import englishCountryNames from 'i18n-iso-countries/langs/en.json';
+import { joinDetails } from '../formatter';
 import type { VenueFields } from '../records';
 import { getSearchKey } from '../search';
 
@@ -51,6 +52,14 @@ export function formatLocation(cityOrRegion: string | null, countryCode: string 
 /** "Harbour Hall, Hamburg, Germany". */
 export function formatVenueAddress({ name, city, countryCode }: VenueFields): string {
   return [name, formatLocation(city, countryCode)].filter(Boolean).join(', ');
+}
+
+/** "Lüneburg, Germany · Approximate position". */
+export function describeVenueLocation({ city, countryCode, locationPrecision }: VenueFields): string {
+  return joinDetails(
+    formatLocation(city, countryCode),
+    locationPrecision === 'city' && 'Approximate position',
+  );
 }
 
 /** Accepts a country's code or any of its English names. */

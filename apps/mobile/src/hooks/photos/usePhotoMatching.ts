@@ -5,7 +5,7 @@ import { createPhotoMatcher } from '../../services/photos/photoMatcher';
 import { usePreferences } from '../preferences';
 import { reloadQueries } from '../queryClient';
 import { useCatalog } from '../records/catalog';
-import { useForegroundEffect } from '../useForegroundEffect';
+import { useForegroundEffect } from '../device/useForegroundEffect';
 import { useServiceContext } from '../useServiceContext';
 import { photoKeys, usePhotoAccess } from './photos';
 

@@ -1,16 +1,19 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TourReference } from '../../domain/events/eventRelations';
+import type { Viewport } from '../../domain/map/projection';
 import type {
   Artist,
   ArtistId,
   EventDraft,
   EventId,
+  LocationPrecision,
   PhotoId,
   Venue,
   VenueDraft,
   VenueId,
 } from '../../domain/records';
+import type { Coordinates } from '../../domain/venues/coordinates';
 
 interface EventEditorParameters {
   /** The initial values. With an id, the editor changes that event. */
@@ -23,6 +26,7 @@ interface EventEditorParameters {
 
 export type TabParameters = {
   Concerts: undefined;
+  Map: undefined;
   Settings: undefined;
 };
 
@@ -38,13 +42,21 @@ export type RootStackParameters = {
   EventEditor: EventEditorParameters | undefined;
   VenueSearch: undefined;
   /** A `venue` with an id is saved; one without returns to the event editor. */
-  VenueEditor: { venue: VenueDraft };
+  VenueEditor: { venue: VenueDraft; selection?: { position: Coordinates; precision: LocationPrecision } };
+  /** Returns its result to the venue editor as `selection`. */
+  PositionPicker: { venue: VenueDraft; initialViewport: Viewport };
   ArtistEditor: { artist: Artist };
   MergeRecord: { source: Artist | Venue };
 
   /** With `selectedIds`, the grid opens in selection mode. */
   PhotoGrid: { eventId: EventId; selectedIds?: PhotoId[] };
   PhotoViewer: { eventId: EventId; initialIndex: number };
+
+  /** The venues of a cluster that cannot split, or those without a position. */
+  VenueList: { venueIds: VenueId[] | 'unlocated' };
+  FlyOver: { venue: Venue & Coordinates };
+  AugmentedReality: undefined;
+  NearbyVenues: { position: Coordinates };
 
   ArtistsAndVenues: undefined;
   RecentlyDeleted: undefined;

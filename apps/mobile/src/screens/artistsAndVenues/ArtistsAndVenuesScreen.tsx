@@ -1,7 +1,6 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/controls/Button';
+import { AddEventButton } from '../../components/events/AddEventButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { SearchableRecordList } from '../../components/records/SearchableRecordList';
 import { MessageState } from '../../components/states/MessageState';
@@ -11,14 +10,13 @@ import { listArtistGroups, listVenueGroups } from '../../domain/events/suggestio
 import type { Catalog } from '../../domain/records';
 import { useCatalog } from '../../hooks/records/catalog';
 import { useRecordNavigation } from '../../hooks/records/useRecordNavigation';
-import type { ScreenProps } from '../../navigation/routes/routeParameters';
 
 const RECORD_TYPE_OPTIONS = [
   { value: 'artists', label: 'Artists' },
   { value: 'venues', label: 'Venues' },
 ] as const;
 
-export function ArtistsAndVenuesScreen({ navigation }: ScreenProps<'ArtistsAndVenues'>): ReactNode {
+export function ArtistsAndVenuesScreen(): ReactNode {
   const catalogQuery = useCatalog();
   const { openRecord } = useRecordNavigation();
   const [recordType, setRecordType] = useState<'artists' | 'venues'>('artists');
@@ -28,7 +26,7 @@ export function ArtistsAndVenuesScreen({ navigation }: ScreenProps<'ArtistsAndVe
     if (groups.length === 0) {
       return (
         <MessageState title={`No ${recordType} yet`} message="They appear here as you log concerts.">
-          <Button label="Add a concert" icon={Plus} onPress={() => navigation.navigate('EventEditor')} />
+          <AddEventButton />
         </MessageState>
       );
     }

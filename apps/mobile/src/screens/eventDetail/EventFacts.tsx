@@ -13,7 +13,7 @@ import { getEventStatus } from '../../domain/events/eventStatus';
 import { formatOrdinal, joinDetails } from '../../domain/formatter';
 import type { EventSummary } from '../../domain/records';
 import { useFormatter } from '../../hooks/useDependencies';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/device/useToday';
 
 export function EventFacts({
   event,

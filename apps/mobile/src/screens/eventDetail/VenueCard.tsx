@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 import { RowCard } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
+import { VenueMap } from '../../components/map/StaticMap';
 import { joinDetails } from '../../domain/formatter';
 import type { EventSummary, Venue } from '../../domain/records';
-import { formatLocation } from '../../domain/venues/countries';
+import { hasCoordinates } from '../../domain/venues/coordinates';
+import { describeVenueLocation } from '../../domain/venues/countries';
 import { useFormatter } from '../../hooks/useDependencies';
 
 export function VenueCard({ venue, allEvents }: { venue: Venue; allEvents: EventSummary[] }): ReactNode {
@@ -22,15 +25,20 @@ export function VenueCard({ venue, allEvents }: { venue: Venue; allEvents: Event
 
   return (
     <RowCard>
-      <ListRow
-        icon={MapPin}
-        title={venue.name}
-        subtitle={joinDetails(
-          formatLocation(venue.city, venue.countryCode),
-          formatCount(eventCount, 'concert'),
+      <View>
+        {hasCoordinates(venue) && (
+          // The row below offers the same action to screen readers.
+          <Pressable accessible={false} tabIndex={-1} onPress={openVenue}>
+            <VenueMap position={venue} precision={venue.locationPrecision} height={120} />
+          </Pressable>
         )}
-        onPress={openVenue}
-      />
+        <ListRow
+          icon={MapPin}
+          title={venue.name}
+          subtitle={joinDetails(describeVenueLocation(venue), formatCount(eventCount, 'concert'))}
+          onPress={openVenue}
+        />
+      </View>
     </RowCard>
   );
 }

@@ -20,7 +20,7 @@ import { formatLocation } from '../../domain/venues/countries';
 import { useCatalog } from '../../hooks/records/catalog';
 import { useSaveEvent } from '../../hooks/records/events';
 import { useEditorGuard } from '../../hooks/useEditorGuard';
-import { useToday } from '../../hooks/useToday';
+import { useToday } from '../../hooks/device/useToday';
 import type { ScreenProps } from '../../navigation/routes/routeParameters';
 import { ArtistsField } from './ArtistsField';
 import { DateFields } from './DateFields';

@@ -15,6 +15,7 @@ import { useCatalog } from '../../hooks/records/catalog';
 import { useEventRowContext } from '../../hooks/records/useEventRowContext';
 import { useFormatter } from '../../hooks/useDependencies';
 import type { ScreenProps } from '../../navigation/routes/routeParameters';
+import { TourMap } from './TourMap';
 
 export function TourDetailScreen({ route }: ScreenProps<'TourDetail'>): ReactNode {
   const catalogQuery = useCatalog();
@@ -48,6 +49,7 @@ function TourDetail({ tour, allEvents }: { tour: TourReference; allEvents: Event
       <Card>
         <TotalFigures totals={getEventTotals(events)} keys={['eventCount', 'cityCount', 'countryCount']} />
       </Card>
+      <TourMap events={events} />
       <Button
         label="Add another date"
         icon={CopyPlus}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { HeroEventList } from '../../components/events/HeroEventList';
-import { Hero } from '../../components/headers/Hero';
 import { Card } from '../../components/layout/Card';
 import { Figure, TotalFigures } from '../../components/layout/Figures';
 import { MissingRecordState } from '../../components/states/MissingRecordState';
@@ -11,11 +10,14 @@ import { findFirstCompletedEvent } from '../../domain/events/eventStatus';
 import type { RecordGroup } from '../../domain/events/grouping';
 import { listVenueGroups } from '../../domain/events/suggestions';
 import type { Venue } from '../../domain/records';
-import { formatLocation } from '../../domain/venues/countries';
+import { hasCoordinates } from '../../domain/venues/coordinates';
 import { useCatalog } from '../../hooks/records/catalog';
 import { useEventRowContext } from '../../hooks/records/useEventRowContext';
 import { useRecordEditing } from '../../hooks/records/useRecordEditing';
+import { useDependencies } from '../../hooks/useDependencies';
 import type { ScreenProps } from '../../navigation/routes/routeParameters';
+import { VenueActions } from './VenueActions';
+import { VenueHero } from './VenueHero';
 
 export function VenueDetailScreen({ route }: ScreenProps<'VenueDetail'>): ReactNode {
   const catalogQuery = useCatalog();
@@ -33,17 +35,21 @@ function VenueDetail({ group }: { group: RecordGroup<Venue> }): ReactNode {
   const { record: venue, events } = group;
   const rowContext = useEventRowContext();
   const editing = useRecordEditing(group);
+  const { maps } = useDependencies();
+  const mapPosition = maps && hasCoordinates(venue) ? venue : null;
   const firstEvent = findFirstCompletedEvent(events, rowContext.today);
 
   return (
     <HeroEventList
       title={venue.name}
-      hero={<Hero title={venue.name} subtitle={formatLocation(venue.city, venue.countryCode)} />}
+      hero={<VenueHero venue={venue} mapPosition={mapPosition} />}
+      isHeroThemed={mapPosition !== null}
       editing={editing}
       events={events}
       rowContext={rowContext}
       rowScope="venue"
     >
+      <VenueActions venue={venue} />
       <Card>
         <TotalFigures totals={getEventTotals(events)} keys={['eventCount', 'artistCount']}>
           {firstEvent && <Figure value={String(getYear(firstEvent.date))} label="first visit" />}

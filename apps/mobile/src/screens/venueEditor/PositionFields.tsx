@@ -6,11 +6,13 @@ import { Platform } from 'react-native';
 import { getNextKeyProps, TextField } from '../../components/forms/TextField';
 import { RowCard } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
-import { getFormPrecision, type VenueFormValues } from '../../domain/forms/venueForm';
+import { getFormPosition, getFormPrecision, type VenueFormValues } from '../../domain/forms/venueForm';
+import { useDependencies } from '../../hooks/useDependencies';
+import { PositionMapRow } from './PositionMapRow';
 
 const PRECISION_NOTES = {
   exact: 'This is the venue’s exact position.',
-  city: 'This position is approximate: the centre of the city. That’s enough for the map and for photos.',
+  city: 'This position is approximate. That’s enough for the map and for photos.',
   unknown: 'Optional. Choose a suggested city above to fill in an approximate position.',
 };
 
@@ -20,6 +22,8 @@ const DEGREES_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'ph
 export function PositionFields(): ReactNode {
   const { control, setValue, setFocus } = useFormContext<VenueFormValues>();
   const [lat, lng, isApproximate] = useWatch({ control, name: ['lat', 'lng', 'isApproximate'] });
+  const { maps } = useDependencies();
+  const precision = getFormPrecision({ lat, lng, isApproximate });
   const fieldProps = {
     control,
     keyboardType: DEGREES_KEYBOARD,
@@ -28,8 +32,9 @@ export function PositionFields(): ReactNode {
   } as const;
 
   return (
-    <Section title="Position" footer={PRECISION_NOTES[getFormPrecision({ lat, lng, isApproximate })]}>
+    <Section title="Position" footer={PRECISION_NOTES[precision]}>
       <RowCard>
+        {maps && <PositionMapRow position={getFormPosition({ lat, lng })} precision={precision} />}
         <TextField
           {...fieldProps}
           name="lat"

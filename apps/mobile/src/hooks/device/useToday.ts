@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { getLocalDate } from '../domain/dates';
-import type { IsoDate } from '../domain/records';
-import { useDependencies } from './useDependencies';
+import { getLocalDate } from '../../domain/dates';
+import type { IsoDate } from '../../domain/records';
+import { useDependencies } from '../useDependencies';
 
 const CHECK_INTERVAL_MS = 60_000;
 
