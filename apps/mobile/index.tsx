@@ -14,6 +14,9 @@ import { createExpoCompass } from './src/adapters/ar/expoCompass';
 import { createExpoLocationService } from './src/adapters/ar/expoLocationService';
 import { createNativeMaps } from './src/adapters/map/nativeMaps';
 import { createExpoNetworkStatus } from './src/adapters/system/expoNetworkStatus';
+import { createExpoStore } from './src/adapters/store/expoStore';
+import { createExpoSharing } from './src/adapters/system/expoSharing';
+import { STATISTICS_PRODUCT_ID } from './src/domain/statistics/entitlement';
 import { createExpoGeocoder } from './src/adapters/places/expoGeocoder';
 import { openGazetteerAsset } from './src/adapters/places/gazetteerAsset';
 import {
@@ -59,6 +62,8 @@ const dependencies: Dependencies = {
   photoLibrary: createExpoPhotoLibrary(),
   photoPicker: createNativePhotoPicker(),
   calendar: createExpoCalendar(),
+  store: createExpoStore(STATISTICS_PRODUCT_ID),
+  sharing: createExpoSharing(),
 };
 
 function ProductionApp(): ReactNode {

@@ -9,6 +9,7 @@ import { AppToaster } from './components/states/AppToaster';
 import { useDisplayFonts } from './components/text/useDisplayFonts';
 import { layoutStyles, useTheme } from './components/theme';
 import { usePhotoMatching } from './hooks/photos/usePhotoMatching';
+import { useEntitlementVerification } from './hooks/statistics/entitlement';
 import { createQueryClient } from './hooks/queryClient';
 import { DependenciesContext } from './hooks/useDependencies';
 import { OwnerDatabaseContext } from './hooks/useServiceContext';
@@ -20,6 +21,7 @@ import { FatalErrorScreen } from './screens/fatalError/FatalErrorScreen';
 /** A separate component, so that its state changes do not render the navigator again. */
 function BackgroundTasks(): ReactNode {
   usePhotoMatching();
+  useEntitlementVerification();
   return null;
 }
 

@@ -7,6 +7,7 @@ import { BrowserDateField } from './BrowserDateField';
 import { createBrowserPhotoFileStore } from './browserPhotoFileStore';
 import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { forwardBrowserEvents } from './browserEvents';
+import { createBrowserSharing } from './browserSharing';
 import { createBrowserStorage } from './browserStorage';
 import { createPreviewPlaceSearch } from './previewPlaceSearch';
 
@@ -43,6 +44,7 @@ export async function preparePreview(
     secureStorage: createBrowserStorage(`${namespace}/secure`),
     preferenceStorage: createBrowserStorage(`${namespace}/preferences`),
     photoFileStore: await createBrowserPhotoFileStore(namespace),
+    sharing: createBrowserSharing(),
     photoPicker: createBrowserPhotoPicker(),
     placeSearch: createPreviewPlaceSearch(),
     DateField: BrowserDateField,

@@ -7,6 +7,7 @@ import { createFakeGeocoder } from './places/fakeGeocoder';
 import { createFakeDialogs, type FakeDialogs } from './system/fakeDialogs';
 import { createFakeExternalLinks } from './system/fakeExternalLinks';
 import { createFakePermission } from './system/fakePermission';
+import { createFakeStore, type FakeStore } from './fakeStore';
 import { FakeCameraPreview } from './ar/FakeCameraPreview';
 import {
   createFakeCompass,
@@ -25,6 +26,7 @@ export interface FakeDevice extends Pick<
   dialogs: FakeDialogs;
   photoLibrary: FakePhotoLibrary;
   calendar: FakeCalendar;
+  store: FakeStore;
   networkStatus: FakeNetworkStatus;
   location: FakeLocationService;
   compass: FakeCompass;
@@ -42,6 +44,7 @@ export function createFakeDevice(options: FakeDeviceOptions, storage: KeyValueSt
     geocoder: createFakeGeocoder(options.geocoder),
     photoLibrary: createFakePhotoLibrary(createFakePermission(system, 'photos', options.photos)),
     calendar: createFakeCalendar(system, options.calendar),
+    store: createFakeStore(system, options.store),
     networkStatus: createFakeNetworkStatus(options.network === 'online'),
     maps: options.maps === 'available' ? { MapView: FakeMapView, AerialView: FakeAerialView } : null,
     camera: {

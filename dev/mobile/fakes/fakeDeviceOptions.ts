@@ -7,6 +7,9 @@ export const fakeDeviceOptionsSchema = z.object({
   geocoder: z.enum(['found', 'empty', 'denied', 'unreachable']).default('found'),
   photos: z.enum([...PERMISSION_STATUSES, 'limited']).default('undetermined'),
   calendar: z.enum([...PERMISSION_STATUSES, 'readOnly']).default('undetermined'),
+  store: z
+    .enum(['available', 'owned', 'deferred', 'failed', 'unreachable', 'unresponsive'])
+    .default('available'),
   network: z.enum(['online', 'offline']).default('online'),
   maps: z.enum(['available', 'missing']).default('available'),
   camera: z.enum(PERMISSION_STATUSES).default('undetermined'),

@@ -17,6 +17,9 @@ import { FlyOverScreen } from '../screens/flyOver/FlyOverScreen';
 import { NearbyVenuesScreen } from '../screens/nearbyVenues/NearbyVenuesScreen';
 import { PositionPickerScreen } from '../screens/positionPicker/PositionPickerScreen';
 import { VenueListScreen } from '../screens/venueList/VenueListScreen';
+import { RankingScreen } from '../screens/ranking/RankingScreen';
+import { EventSelectionScreen } from '../screens/eventSelection/EventSelectionScreen';
+import { YearInReviewScreen } from '../screens/yearInReview/YearInReviewScreen';
 import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
 import { TourDetailScreen } from '../screens/tourDetail/TourDetailScreen';
 import { VenueDetailScreen } from '../screens/venueDetail/VenueDetailScreen';
@@ -82,6 +85,18 @@ export function RootNavigator(): ReactNode {
           component={NearbyVenuesScreen}
           options={{ title: 'Venues near you' }}
         />
+        <Stack.Screen
+          name="Ranking"
+          component={RankingScreen}
+          options={({ route }) => ({
+            title: `Top ${route.params.type} ${route.params.filter.year ?? ''}`.trim(),
+          })}
+        />
+        <Stack.Screen
+          name="EventSelection"
+          component={EventSelectionScreen}
+          options={({ route }) => ({ title: route.params.title })}
+        />
 
         <Stack.Group screenOptions={{ headerShown: false, animation: 'fade', gestureEnabled: false }}>
           <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
@@ -100,6 +115,7 @@ export function RootNavigator(): ReactNode {
           />
           <Stack.Screen name="ArtistEditor" component={ArtistEditorScreen} />
           <Stack.Screen name="MergeRecord" component={MergeRecordScreen} />
+          <Stack.Screen name="YearInReview" component={YearInReviewScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -9,6 +9,8 @@ import { Icon } from '../components/text/Icon';
 import { useTheme } from '../components/theme';
 import { ConcertsScreen } from '../screens/concerts/ConcertsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabParameters } from './routes/routeParameters';
 
@@ -37,6 +39,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Concerts" component={ConcertsScreen} options={getTabOptions(Ticket)} />
       <Tab.Screen name="Map" component={MapScreen} options={getTabOptions(MapIcon)} />
+      <Tab.Screen name="Statistics" component={StatisticsScreen} options={getTabOptions(ChartColumn)} />
       <Tab.Screen name="Settings" component={SettingsScreen} options={getTabOptions(Settings)} />
     </Tab.Navigator>
   );

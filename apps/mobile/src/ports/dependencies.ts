@@ -8,6 +8,8 @@ import type { PhotoPicker } from './photos/photoPicker';
 import type { Camera, Compass, LocationService } from './map/arDevices';
 import type { Maps } from './map/maps';
 import type { NetworkStatus } from './system/networkStatus';
+import type { Store } from './store';
+import type { Sharing } from './system/sharing';
 import type { Geocoder } from './places/geocoder';
 import type { PlaceSearch } from './places/placeSearch';
 import type { SqlConnection } from './sqlConnection';
@@ -49,4 +51,6 @@ export interface Dependencies {
   photoLibrary: PhotoLibrary;
   photoPicker: PhotoPicker;
   calendar: Calendar;
+  store: Store;
+  sharing: Sharing;
 }

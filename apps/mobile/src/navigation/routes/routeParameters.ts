@@ -13,6 +13,8 @@ import type {
   VenueDraft,
   VenueId,
 } from '../../domain/records';
+import type { RankingType } from '../../domain/statistics/rankings';
+import type { StatisticsFilter } from '../../domain/statistics/statisticsFilter';
 import type { Coordinates } from '../../domain/venues/coordinates';
 
 interface EventEditorParameters {
@@ -27,6 +29,7 @@ interface EventEditorParameters {
 export type TabParameters = {
   Concerts: undefined;
   Map: undefined;
+  Statistics: undefined;
   Settings: undefined;
 };
 
@@ -57,6 +60,10 @@ export type RootStackParameters = {
   FlyOver: { venue: Venue & Coordinates };
   AugmentedReality: undefined;
   NearbyVenues: { position: Coordinates };
+
+  Ranking: { type: RankingType; filter: StatisticsFilter };
+  EventSelection: { title: string; eventIds: EventId[] };
+  YearInReview: StatisticsFilter & { year: number };
 
   ArtistsAndVenues: undefined;
   RecentlyDeleted: undefined;

@@ -3,7 +3,8 @@ import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { EventList } from '../../components/events/EventList';
-import { RoleFilterChips } from '../../components/events/RoleFilterChips';
+import { ROLE_FILTER_OPTIONS } from '../../components/events/roleOptions';
+import { ChipGroup } from '../../components/controls/ChipGroup';
 import { Message } from '../../components/states/MessageState';
 import { layoutStyles, spacing } from '../../components/theme';
 import {
@@ -80,7 +81,14 @@ export function GroupedEventList({
         header={
           <View style={layoutStyles.screenMargin}>
             <View style={[layoutStyles.wrappingRow, styles.filters]}>
-              {hasRoleFilter && <RoleFilterChips value={role} onChange={setSelectedRole} />}
+              {hasRoleFilter && (
+                <ChipGroup
+                  label="Your role"
+                  options={ROLE_FILTER_OPTIONS}
+                  value={role}
+                  onChange={setSelectedRole}
+                />
+              )}
               {grouping !== 'year' && <SectionOrderButton value={order} onChange={setOrder} />}
             </View>
             {nextPlannedEvent && <NextEventTicket event={nextPlannedEvent} context={rowContext} />}

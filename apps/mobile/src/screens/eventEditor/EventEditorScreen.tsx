@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
-import { ROLE_OPTIONS } from '../../components/events/RoleFilterChips';
+import { ROLE_OPTIONS } from '../../components/events/roleOptions';
 import { FieldError } from '../../components/forms/FieldError';
 import { SheetHeader } from '../../components/headers/SheetHeader';
 import { RowCard } from '../../components/layout/Card';

@@ -10,7 +10,9 @@ import { TabScreen } from '../../components/layout/TabScreen';
 import { MessageState } from '../../components/states/MessageState';
 import { QueryContent } from '../../components/states/QueryContent';
 import { layoutStyles } from '../../components/theme';
-import { getMapVenues, type MapVenues } from '../../domain/map/locatedVenues';
+import { getMapVenues } from '../../domain/map/locatedVenues';
+import type { Catalog } from '../../domain/records';
+import { useVisibleCatalog } from '../../hooks/records/useVisibleCatalog';
 import { useIsOnline } from '../../hooks/device/useIsOnline';
 import { useCatalog } from '../../hooks/records/catalog';
 import { useDependencies } from '../../hooks/useDependencies';
@@ -19,7 +21,7 @@ import { MapVenueList } from './MapVenueList';
 
 export function MapScreen(): ReactNode {
   const catalogQuery = useCatalog();
-  if (catalogQuery.data?.events.length) return <MapContent venues={getMapVenues(catalogQuery.data)} />;
+  if (catalogQuery.data?.events.length) return <MapContent catalog={catalogQuery.data} />;
 
   return (
     <TabScreen title="Map">
@@ -34,7 +36,8 @@ export function MapScreen(): ReactNode {
   );
 }
 
-function MapContent({ venues }: { venues: MapVenues }): ReactNode {
+function MapContent({ catalog }: { catalog: Catalog }): ReactNode {
+  const venues = getMapVenues(useVisibleCatalog(catalog));
   const navigation = useNavigation();
   const { maps } = useDependencies();
   const isOnline = useIsOnline();

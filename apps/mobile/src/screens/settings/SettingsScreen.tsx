@@ -8,9 +8,18 @@ import { ListRow } from '../../components/layout/ListRow';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Section } from '../../components/layout/Section';
 import { TabScreen } from '../../components/layout/TabScreen';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import type { Entitlement } from '../../domain/statistics/entitlement';
+import { useEntitlement } from '../../hooks/statistics/entitlement';
 import { PhotoSettings } from './PhotoSettings';
 
+function describeEntitlement({ unlocked, isAwaitingApproval }: Entitlement): string {
+  if (unlocked) return 'Unlocked';
+  return isAwaitingApproval ? 'Awaiting approval' : 'Locked';
+}
+
 export function SettingsScreen(): ReactNode {
+  const entitlement = useEntitlement().data;
   const navigation = useNavigation();
   return (
     <TabScreen title="Settings">
@@ -22,6 +31,12 @@ export function SettingsScreen(): ReactNode {
               icon={Users}
               title="Artists and venues"
               onPress={() => navigation.navigate('ArtistsAndVenues')}
+            />
+            <ListRow
+              icon={ChartColumn}
+              title="Statistics"
+              value={entitlement && describeEntitlement(entitlement)}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Statistics' })}
             />
             <ListRow
               icon={Trash}
