@@ -57,10 +57,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     origin: LOOPBACK_ORIGIN_PATTERN,
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
   });
-  app.post<{ Body: { sub: string; nonce: string } }>(APPLE_AUTHORIZATION_PATH, async ({ body }) => ({
-    status: 'authorized',
-    ...(await appleServer.createAuthorization(body)),
-  }));
+  app.post<{ Body: { sub: string; nonce: string } }>(
+    APPLE_AUTHORIZATION_PATH,
+    { schema: { hide: true } },
+    async ({ body }) => ({
+      status: 'authorized',
+      ...(await appleServer.createAuthorization(body)),
+    }),
+  );
   const url = await app.listen({ host: '127.0.0.1', port: options.port ?? 0 });
 
   async function close(): Promise<void> {

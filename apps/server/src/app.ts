@@ -15,9 +15,11 @@ import { registerPhotoRoutes } from './routes/photoRoutes';
 import { registerSessionRoutes } from './routes/sessionRoutes';
 import { registerSignInRoutes } from './routes/signInRoutes';
 import { registerSyncRoutes } from './routes/syncRoutes';
+import { disableKeepAliveOnClose } from './shutdown';
 import type { ServiceContext } from './services/serviceContext';
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+const GZIP_CHUNK_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
 export interface AppDependencies extends ServiceContext {
@@ -49,7 +51,7 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
   await app.register(fastifyHelmet);
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
-    zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+    zlibOptions: { level: zlibConstants.Z_BEST_SPEED, chunkSize: GZIP_CHUNK_BYTES },
     globalDecompression: false,
   });
   await app.register(fastifySwagger, {
@@ -76,5 +78,6 @@ export async function buildApp(dependencies: AppDependencies): Promise<FastifyIn
     await registerPhotoRoutes(scope, context);
   });
   schedulePurge(app, context);
+  disableKeepAliveOnClose(app);
   return app;
 }

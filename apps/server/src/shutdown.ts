@@ -1,4 +1,5 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { FastifyInstance } from 'fastify';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -9,10 +10,23 @@ export function closeOnSignal(close: () => Promise<void>): void {
   function handleSignal(): void {
     if (isClosing) return;
     isClosing = true;
-    setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+    void sleep(SHUTDOWN_TIMEOUT_MS, undefined, { ref: false }).then(() => process.exit(1));
     void close();
   }
 
   process.on('SIGINT', handleSignal);
   process.on('SIGTERM', handleSignal);
+}
+
+/** Without it, the keep-alive connection of a request that is in flight at `app.close()` delays the exit. */
+export function disableKeepAliveOnClose(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) void reply.header('Connection', 'close');
+    done();
+  });
 }

@@ -10,6 +10,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ServiceContext } from '../services/serviceContext';
 import { pullChanges } from '../services/sync/pullChanges';
 import { pushChanges } from '../services/sync/pushChanges';
+import { compileFailFastValidator } from './failFastValidator';
 import { BEARER_SECURITY, ERROR_RESPONSES } from './routeSchemas';
 
 /** `scope` must require authentication. */
@@ -19,6 +20,8 @@ export function registerSyncRoutes(scope: FastifyInstance, context: ServiceConte
   routes.post(
     '/sync/pull',
     {
+      // The query selects exactly the wire fields, and the device validates the page.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: 'Read the page of rows after a cursor',
         security: BEARER_SECURITY,
@@ -32,6 +35,7 @@ export function registerSyncRoutes(scope: FastifyInstance, context: ServiceConte
     '/sync/push',
     {
       bodyLimit: MAX_PUSH_BYTES,
+      validatorCompiler: () => compileFailFastValidator(pushRequestSchema),
       schema: {
         summary: 'Store a batch of rows',
         security: BEARER_SECURITY,

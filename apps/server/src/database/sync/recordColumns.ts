@@ -37,6 +37,10 @@ const FIELD_TYPES: { [TableName in keyof Changes]: Record<keyof Changes[TableNam
   tombstones: { ...VERSION_TYPES, tableName: 'text' },
 };
 
+export function toSnakeCase(field: string): string {
+  return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
 /**
  * Builds a comma-separated SQL list with one item per field. `formatItem` receives the quoted wire name, the
  * column name and the type, all of which are constants of this module.
@@ -45,9 +49,8 @@ export function buildFieldList(
   tableName: keyof Changes,
   formatItem: (names: { field: string; column: string; type: string }) => string,
 ): RawBuilder<unknown> {
-  const items = Object.entries<string>(FIELD_TYPES[tableName]).map(([field, type]) => {
-    const column = field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-    return formatItem({ field: `"${field}"`, column, type });
-  });
+  const items = Object.entries<string>(FIELD_TYPES[tableName]).map(([field, type]) =>
+    formatItem({ field: `"${field}"`, column: toSnakeCase(field), type }),
+  );
   return sql.raw(items.join(', '));
 }
