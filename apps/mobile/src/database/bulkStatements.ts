@@ -1,19 +1,30 @@
-import { sql } from 'kysely';
-import type { InsertObject, RawBuilder } from 'kysely';
+import { CompiledQuery, sql, type Insertable, type RawBuilder } from 'kysely';
 import { splitIntoChunks } from '../domain/collections';
 import type { Database, Schema } from './schema';
 
 /** Keeps the widest table under SQLite's limit of 32,766 parameters per statement. */
 const ROWS_PER_STATEMENT = 500;
 
-/** Inserts `rows`, replacing those with the same primary key. Call it inside a transaction. */
+/**
+ * Inserts `rows`, replacing those with the same primary key. Call it inside a transaction. It writes the SQL
+ * directly, because the query builder is slow for thousands of values.
+ */
 export async function upsertRows<TableName extends keyof Schema>(
   database: Database,
   tableName: TableName,
-  rows: readonly InsertObject<Schema, TableName>[],
+  rows: readonly Insertable<Schema[TableName]>[],
 ): Promise<void> {
+  const columns = Object.keys(rows.reduce<object>((merged, row) => Object.assign(merged, row), {}));
+  const statementPrefix = `INSERT OR REPLACE INTO ${tableName} (${columns.join()}) VALUES `;
+  const rowPlaceholders = `(${columns.map(() => '?').join()})`;
+
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
-    await database.insertInto(tableName).orReplace().values(chunk).execute();
+    const parameters: unknown[] = [];
+    for (const row of chunk as Record<string, unknown>[]) {
+      for (const column of columns) parameters.push(row[column]);
+    }
+    const statement = statementPrefix + chunk.map(() => rowPlaceholders).join();
+    await database.executeQuery(CompiledQuery.raw(statement, parameters));
   }
 }
 

@@ -31,11 +31,6 @@ export function loadOwnerData(database: Database): Promise<OwnerData> {
   });
 }
 
-export async function listPhotoFilePaths(database: Database): Promise<string[]> {
-  const rows = await database.selectFrom('photos').select('filePath').execute();
-  return rows.flatMap((row) => row.filePath ?? []);
-}
-
 export async function deleteAllRows(database: Database): Promise<void> {
   // Overwrites the freed pages, which would otherwise keep the content in the file.
   await sql`PRAGMA secure_delete = ON`.execute(database);

@@ -17,12 +17,30 @@ export interface PendingRowFilter {
   maxRowCount: number;
 }
 
-export async function countPendingRows(database: Database): Promise<number> {
-  const counts = VERSIONED_TABLE_NAMES.map(
-    (tableName) => sql`(SELECT count(*) FROM ${sql.table(tableName)} WHERE ${IS_PENDING})`,
+async function countRows(
+  database: Database,
+  tableNames: readonly (keyof Schema)[],
+  condition: RawBuilder<unknown>,
+): Promise<number> {
+  const counts = tableNames.map(
+    (tableName) => sql`(SELECT count(*) FROM ${sql.table(tableName)} WHERE ${condition})`,
   );
   const query = sql<{ rowCount: number }>`SELECT ${sql.join(counts, sql` + `)} AS rowCount`;
   return (await query.execute(database)).rows[0]?.rowCount ?? 0;
+}
+
+export function countPendingRows(database: Database): Promise<number> {
+  return countRows(database, VERSIONED_TABLE_NAMES, IS_PENDING);
+}
+
+/** Counts as a user would: a new artist or venue is part of the event that it was created with. */
+export async function countPendingChanges(database: Database): Promise<number> {
+  const editedCount = await countRows(
+    database,
+    ['artists', 'venues'],
+    sql`${IS_PENDING} AND syncState != 'local'`,
+  );
+  return editedCount + (await countRows(database, ['events', 'photos', 'tombstones'], IS_PENDING));
 }
 
 async function selectPendingRows<TableName extends keyof Changes>(

@@ -27,6 +27,15 @@ export async function listDeletedPhotosWithFile(database: Database): Promise<Sto
   return (await query.execute(database)).rows;
 }
 
+export function listPhotosWithFile(database: Database): Promise<StoredPhotoRow[]> {
+  return database
+    .selectFrom('photos')
+    .selectAll()
+    .where('filePath', 'is not', null)
+    .$narrowType<{ filePath: string }>()
+    .execute();
+}
+
 /** These columns belong to the device, so the row does not become pending. */
 export async function setPhotoFileColumns(
   database: Database,

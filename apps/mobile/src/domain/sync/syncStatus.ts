@@ -26,9 +26,11 @@ export type SyncFailure = 'unreachable' | 'failed' | 'sessionExpired';
 
 export interface SyncStatus {
   state: 'idle' | 'syncing' | SyncFailure;
+  /** The technical cause of the last sync's failure, for diagnosis. */
+  error: unknown;
   /** Null unless a sync is transferring something. */
   progress: SyncProgress | null;
-  /** The number of rows whose content or photo file has not reached the server. */
+  /** Changes and photo files that have not reached the server. A new event counts once with its new artists. */
   pendingCount: number;
   heldBackRows: HeldBackRow[];
   rejectedPhotos: RejectedPhoto[];

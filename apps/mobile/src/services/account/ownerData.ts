@@ -1,12 +1,12 @@
 import {
   deleteAllRows,
-  listPhotoFilePaths,
   loadOwnerData,
   UNSYNCED_TABLE_NAMES,
 } from '../../database/account/ownerDataRepository';
 import { upsertRows } from '../../database/bulkStatements';
 import type { Database, EventRow, PhotoRow, Schema, SyncedTableName } from '../../database/schema';
 import { updateConflictStates } from '../../database/sync/conflictRepository';
+import { listPhotosWithFile } from '../../database/sync/photoTransferRepository';
 import { addUnreconciledIds } from '../../database/sync/reconciliationRepository';
 import { deleteTombstones, listRowsById, listTombstonesById } from '../../database/sync/syncedRowRepository';
 import { indexById } from '../../domain/collections';
@@ -100,6 +100,6 @@ export async function copyOwnerData(
 
 /** Deletes the files first: after an interruption, the remaining rows still name the remaining files. */
 export async function eraseOwnerData(photoFileStore: PhotoFileStore, database: Database): Promise<void> {
-  for (const filePath of await listPhotoFilePaths(database)) await photoFileStore.deleteFile(filePath);
+  for (const { filePath } of await listPhotosWithFile(database)) await photoFileStore.deleteFile(filePath);
   await deleteAllRows(database);
 }

@@ -1,7 +1,9 @@
 import { MAX_PHOTO_BYTES } from '@concert-history/protocol/limits';
+import { getMetadataValue, setMetadataValue } from '../../database/metadataRepository';
 import type { PhotoRow } from '../../database/schema';
 import {
   listDeletedPhotosWithFile,
+  listPhotosWithFile,
   setPhotoFileColumns,
   type StoredPhotoRow,
 } from '../../database/sync/photoTransferRepository';
@@ -9,6 +11,20 @@ import { getPhotoFilePath } from '../../domain/storagePaths';
 import { ApiError, hasErrorCode } from '../../domain/sync/apiError';
 import type { RejectedPhoto } from '../../domain/sync/syncStatus';
 import type { SyncContext } from './syncContext';
+
+const VERIFIED_INSTALLATION_KEY = 'photoFilesInstallationId';
+
+/** A restore from a backup can bring rows without their files. Checks once per installation. */
+export async function clearMissingFilePaths({ database, photoFileStore }: SyncContext): Promise<void> {
+  const installationId = (await getMetadataValue(database, 'installationId')) ?? '';
+  if ((await getMetadataValue(database, VERIFIED_INSTALLATION_KEY)) === installationId) return;
+
+  for (const { id, filePath } of await listPhotosWithFile(database)) {
+    if (!(await photoFileStore.openFile(filePath)))
+      await setPhotoFileColumns(database, id, { filePath: null });
+  }
+  await setMetadataValue(database, VERIFIED_INSTALLATION_KEY, installationId);
+}
 
 /** Returns the reason if the server refuses the file. The next pull moves the row to `uploaded`. */
 export async function uploadPhoto(

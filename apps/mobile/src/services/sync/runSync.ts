@@ -3,7 +3,7 @@ import { listPhotosToDownload, listPhotosToUpload } from '../../database/sync/ph
 import { splitIntoChunks } from '../../domain/collections';
 import { getSyncFailure } from '../../domain/sync/apiError';
 import type { RejectedPhoto, SyncStatus } from '../../domain/sync/syncStatus';
-import { deleteRemovedPhotoFiles, downloadPhoto, uploadPhoto } from './photoTransfers';
+import { clearMissingFilePaths, deleteRemovedPhotoFiles, downloadPhoto, uploadPhoto } from './photoTransfers';
 import type { SyncContext } from './syncContext';
 import { syncRows } from './syncRows';
 
@@ -40,6 +40,7 @@ export async function runSync(context: SyncContext): Promise<SyncResult> {
     }
   }
 
+  await clearMissingFilePaths(context);
   await transferPhotos('upload', await listPhotosToUpload(database), async (photo) => {
     const isQuotaExceeded = rejectedPhotos.at(-1)?.reason === 'quotaExceeded';
     const reason = isQuotaExceeded ? 'quotaExceeded' : await uploadPhoto(context, photo);

@@ -50,8 +50,10 @@ export function createSyncScheduler(
     }
   }
 
-  function getFailureOutcome(error: unknown): SyncOutcome {
-    return abortController.signal.aborted ? 'stopped' : getSyncFailure(error);
+  function recordFailure(error: unknown): SyncOutcome {
+    if (abortController.signal.aborted) return 'stopped';
+    updateStatus({ error });
+    return getSyncFailure(error);
   }
 
   async function runQueuedSync(): Promise<SyncOutcome> {
@@ -59,8 +61,8 @@ export function createSyncScheduler(
     clearTimeout(retryTimer);
     if (abortController.signal.aborted) return 'stopped';
 
-    updateStatus({ state: 'syncing' });
-    const outcome = await syncAndReloadStatus().catch(getFailureOutcome);
+    updateStatus({ state: 'syncing', error: null });
+    const outcome = await syncAndReloadStatus().catch(recordFailure);
     updateStatus({ state: outcome === 'synced' || outcome === 'stopped' ? 'idle' : outcome, progress: null });
 
     const isRetryable = outcome === 'unreachable' || outcome === 'failed';

@@ -1,7 +1,7 @@
 import type { Database } from '../../database/schema';
 import { listConflictEventIds } from '../../database/sync/conflictRepository';
 import { getLastSyncAt } from '../../database/sync/cursorRepository';
-import { countPendingRows } from '../../database/sync/pendingRepository';
+import { countPendingChanges } from '../../database/sync/pendingRepository';
 import { listPhotosToUpload } from '../../database/sync/photoTransferRepository';
 import type { SyncStatus } from '../../domain/sync/syncStatus';
 
@@ -16,6 +16,7 @@ export interface SyncStatusStore {
 
 const INITIAL_STATUS: SyncStatus = {
   state: 'idle',
+  error: null,
   progress: null,
   pendingCount: 0,
   heldBackRows: [],
@@ -42,7 +43,7 @@ export function createSyncStatusStore(database: Database): SyncStatusStore {
     updateStatus,
     async reloadStatus() {
       updateStatus({
-        pendingCount: (await countPendingRows(database)) + (await listPhotosToUpload(database)).length,
+        pendingCount: (await countPendingChanges(database)) + (await listPhotosToUpload(database)).length,
         conflictEventIds: await listConflictEventIds(database),
         lastSyncAt: await getLastSyncAt(database),
       });

@@ -1,5 +1,6 @@
 import { countChanges, INITIAL_CURSOR, type Cursor, type PullResponse } from '@concert-history/protocol/sync';
 import { getCursor, resetSyncState, setCursor } from '../../../database/sync/cursorRepository';
+import { settleBoth } from '../settleBoth';
 import type { SyncContext } from '../syncContext';
 import { applyPulledChanges } from './applyPulledChanges';
 
@@ -24,15 +25,6 @@ async function storePage(
   changeBuffer.markDataChanged();
 }
 
-/** Overlaps the two steps, and settles only after both have. */
-async function storePageAndRequestNext(context: SyncContext, page: PullPage): Promise<PullResponse> {
-  const nextResponse = requestPage(context, page.cursor);
-  const storage = storePage(context, page);
-  await Promise.allSettled([nextResponse, storage]);
-  await storage;
-  return nextResponse;
-}
-
 /** Stores every page after the device's cursor. */
 export async function pullChanges(context: SyncContext): Promise<void> {
   let startCursor = await getCursor(context.database);
@@ -50,7 +42,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
         completedCount: response.cursor.revision - startCursor.revision,
         totalCount: response.headRevision - startCursor.revision,
       });
-      response = await storePageAndRequestNext(context, response);
+      [response] = await settleBoth(requestPage(context, response.cursor), storePage(context, response));
     }
   }
   await storePage(context, response);

@@ -3,8 +3,9 @@ import { setSyncedTexts, updateConflictStates } from '../../../database/sync/con
 import { getCursor, setCursor } from '../../../database/sync/cursorRepository';
 import { countPendingRows, markChangesSynced } from '../../../database/sync/pendingRepository';
 import type { HeldBackRow } from '../../../domain/sync/syncStatus';
+import { settleBoth } from '../settleBoth';
 import type { SyncContext } from '../syncContext';
-import { readPendingRecords } from './readPendingRecords';
+import { readPendingRecords, type PendingRecord } from './readPendingRecords';
 import { splitIntoBatches } from './splitIntoBatches';
 
 export type PushResult = { status: 'ok'; heldBackRows: HeldBackRow[] } | { status: 'stale' };
@@ -34,17 +35,33 @@ export async function pushChanges(context: SyncContext): Promise<PushResult> {
   let completedCount = 0;
   let hasMoreRows = totalCount > 0;
 
-  while (hasMoreRows) {
-    const excludedIds = heldBackRows.map((row) => row.id);
-    const pending = await readPendingRecords(database, { excludedIds, maxRowCount });
-    heldBackRows.push(...pending.heldBackRows);
-    hasMoreRows = pending.records.length + pending.heldBackRows.length === maxRowCount;
+  /** Returns null after the last chunk. */
+  async function readNextChunk(recordsInFlight: PendingRecord[]): Promise<PendingRecord[] | null> {
+    if (!hasMoreRows) return null;
+    const excludedIds = [
+      ...heldBackRows.map((row) => row.id),
+      ...recordsInFlight.map(({ record }) => record.id),
+    ];
+    const chunk = await readPendingRecords(database, { excludedIds, maxRowCount });
+    heldBackRows.push(...chunk.heldBackRows);
+    hasMoreRows = chunk.records.length + chunk.heldBackRows.length === maxRowCount;
+    return chunk.records;
+  }
 
-    for (const changes of splitIntoBatches(pending.records)) {
+  async function pushChunk(records: PendingRecord[]): Promise<PushResult['status']> {
+    for (const changes of splitIntoBatches(records)) {
       reportProgress({ phase: 'push', completedCount: Math.min(completedCount, totalCount), totalCount });
-      if ((await pushBatch(context, changes)) === 'stale') return { status: 'stale' };
+      if ((await pushBatch(context, changes)) === 'stale') return 'stale';
       completedCount += countChanges(changes);
     }
+    return 'ok';
+  }
+
+  let records = await readNextChunk([]);
+  while (records) {
+    const [status, nextRecords] = await settleBoth(pushChunk(records), readNextChunk(records));
+    if (status === 'stale') return { status };
+    records = nextRecords;
   }
   return { status: 'ok', heldBackRows };
 }

@@ -20,7 +20,7 @@ import type { HeldBackRow } from '../../../domain/sync/syncStatus';
 /** `record` is a valid element of `Changes[listName]`. */
 export interface PendingRecord {
   listName: keyof Changes;
-  record: object;
+  record: { id: string };
 }
 
 const RECORD_SCHEMAS = {
