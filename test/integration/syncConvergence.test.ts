@@ -5,7 +5,7 @@ import { groupByKey, indexById } from '../../apps/mobile/src/domain/collections'
 import { getNameKey } from '../../apps/mobile/src/domain/text';
 import { setUpTestServer } from '../../apps/server/test/support/testServer';
 import { disposeSimulation, runSimulation } from './simulation/runSimulation';
-import { listLivePhotos } from './support/testPhotos';
+import { listFilePaths, listLivePhotos } from './support/testPhotos';
 
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 30);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
@@ -29,7 +29,7 @@ async function expectConvergence(devices, records) {
   for (const device of devices) {
     expect(await loadLiveRecords(device)).toEqual(records);
     expect(await countPendingRows(device.database)).toBe(0);
-    expect([...device.photoFileStore.bytesByPath.keys()].sort()).toEqual(filePaths);
+    expect(listFilePaths(device)).toEqual(filePaths);
   }
 }
 

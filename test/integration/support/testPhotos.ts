@@ -44,3 +44,7 @@ export async function removePhoto({ database, clock, photoFileStore }, row) {
 export function listLivePhotos({ database }) {
   return database.selectFrom('photos').selectAll().where('deleted', '=', 0).orderBy('id').execute();
 }
+
+export function listFilePaths({ photoFileStore }) {
+  return [...photoFileStore.bytesByPath.keys()].sort();
+}

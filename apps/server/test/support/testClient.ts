@@ -3,15 +3,21 @@ import { createEmptyChanges, INITIAL_CURSOR } from '@concert-history/protocol/sy
 import { buildEventRecord, buildPhotoRecord, createImage } from './builders';
 import { createTestSession } from './testServer';
 
-/** Sends a request in process. `body` is parsed if it is JSON. */
-export async function sendRequest(server, { accessToken, headers, ...request }) {
-  const response = await server.app.inject({
-    method: 'POST',
-    ...request,
-    headers: { ...headers, ...(accessToken && { authorization: `Bearer ${accessToken}` }) },
+/** A `payload` other than a string or a form is sent as JSON. The returned `body` is parsed if it is JSON. */
+export async function sendRequest(server, { method = 'POST', url, accessToken, headers, payload }) {
+  const isJsonRequest = typeof payload === 'object' && !(payload instanceof FormData);
+  const response = await fetch(server.url + url, {
+    method,
+    headers: {
+      ...(isJsonRequest && { 'content-type': 'application/json' }),
+      ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      ...headers,
+    },
+    body: isJsonRequest ? JSON.stringify(payload) : payload,
   });
-  const isJson = response.headers['content-type']?.startsWith('application/json');
-  return { status: response.statusCode, body: isJson ? JSON.parse(response.payload) : response.rawPayload };
+  const bytes = Buffer.from(await response.arrayBuffer());
+  const isJsonResponse = response.headers.get('content-type')?.startsWith('application/json');
+  return { status: response.status, body: isJsonResponse ? JSON.parse(bytes) : bytes };
 }
 
 export function postJson(server, url, payload) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { sql } from 'kysely';
 import { createFakeClock } from '../../../../dev/mobile/fakes/fakeClock';
+import { startDevServer } from '../../../../dev/server/devServer';
 import { startTemporaryServer } from '../../../../dev/server/temporaryServer';
 import { insertEmailAccount } from '../../src/database/account/accountRepository';
 import { hashPassword } from '../../src/services/account/passwords';
@@ -13,7 +14,7 @@ export const TEST_PASSWORD = 'correct horse battery';
 
 /** Starts one server for the test file. The returned object is filled before the first test. */
 export function setUpTestServer(overrides = {}) {
-  const server = { clock: createFakeClock(RECORD_TIMESTAMP), logLines: [] };
+  const server = { clock: createFakeClock(RECORD_TIMESTAMP), logLines: [], otherInstances: [] };
   const log = { level: 'info', stream: { write: (line) => server.logLines.push(line) } };
 
   beforeAll(async () => {
@@ -22,8 +23,23 @@ export function setUpTestServer(overrides = {}) {
       await startTemporaryServer({ overrides: { clock: server.clock, log, ...overrides } }),
     );
   });
-  afterAll(() => server.close?.());
+  afterAll(async () => {
+    for (const instance of server.otherInstances) await instance.close();
+    await server.close?.();
+  });
   return server;
+}
+
+/** Starts a server that shares the database and the file directory of `server`, and closes with it. */
+export async function startOtherInstance(server, overrides = {}) {
+  const { databaseUrl, fileDirectory, clock, dependencies } = server;
+  const instance = await startDevServer({
+    databaseUrl,
+    fileDirectory,
+    overrides: { clock, log: dependencies.log, ...overrides },
+  });
+  server.otherInstances.push(instance);
+  return instance;
 }
 
 export function generateEmail() {
