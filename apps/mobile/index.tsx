@@ -1,22 +1,18 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import gazetteerAssetId from './assets/gazetteer/gazetteer.db';
-import { createExpoCalendar } from './src/adapters/calendar/expoCalendar';
-import { createExpoPhotoLibrary } from './src/adapters/photos/expoPhotoLibrary';
-import { createNativePhotoPicker } from './src/adapters/photos/nativePhotoPicker';
-import Constants from 'expo-constants';
 import { createExpoCamera } from './src/adapters/ar/expoCamera';
 import { createExpoCompass } from './src/adapters/ar/expoCompass';
 import { createExpoLocationService } from './src/adapters/ar/expoLocationService';
+import { createExpoCalendar } from './src/adapters/calendar/expoCalendar';
 import { createNativeMaps } from './src/adapters/map/nativeMaps';
-import { createExpoNetworkStatus } from './src/adapters/system/expoNetworkStatus';
-import { createExpoStore } from './src/adapters/store/expoStore';
-import { createExpoSharing } from './src/adapters/system/expoSharing';
-import { STATISTICS_PRODUCT_ID } from './src/domain/statistics/entitlement';
+import { createExpoPhotoLibrary } from './src/adapters/photos/expoPhotoLibrary';
+import { createNativePhotoPicker } from './src/adapters/photos/nativePhotoPicker';
 import { createExpoGeocoder } from './src/adapters/places/expoGeocoder';
 import { openGazetteerAsset } from './src/adapters/places/gazetteerAsset';
 import {
@@ -25,12 +21,16 @@ import {
 } from './src/adapters/storage/expoKeyValueStorage';
 import { createExpoPhotoFileStore } from './src/adapters/storage/expoPhotoFileStore';
 import { openExpoSqlConnection } from './src/adapters/storage/expoSqlConnection';
+import { createExpoStore } from './src/adapters/store/expoStore';
 import { createExpoHaptics } from './src/adapters/system/expoHaptics';
+import { createExpoNetworkStatus } from './src/adapters/system/expoNetworkStatus';
+import { createExpoSharing } from './src/adapters/system/expoSharing';
 import { NativeDateField } from './src/adapters/system/NativeDateField';
 import { createNativeDialogs } from './src/adapters/system/nativeDialogs';
 import { createNativeExternalLinks } from './src/adapters/system/nativeExternalLinks';
 import { App } from './src/App';
 import { createGazetteer } from './src/database/gazetteer/gazetteer';
+import { STATISTICS_PRODUCT_ID } from './src/domain/statistics/entitlement';
 import type { Dependencies } from './src/ports/dependencies';
 
 void SplashScreen.preventAutoHideAsync();

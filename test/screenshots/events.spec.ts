@@ -68,6 +68,7 @@ test('event editor', async ({ app, captureScreen }) => {
 test('detail screens', async ({ app, captureScreen }) => {
   await app.launch({ data: 'sample' });
   await app.pressButton(/^The Night Ferries, Große Freiheit/);
+  await app.getButton('Photo 3, Manual').waitFor();
   await captureScreen('event');
   await app.scrollDown(700);
   await captureScreen('event-scrolled');

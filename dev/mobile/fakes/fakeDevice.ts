@@ -1,13 +1,5 @@
 import type { Dependencies } from '../../../apps/mobile/src/ports/dependencies';
 import type { KeyValueStorage } from '../../../apps/mobile/src/ports/keyValueStorage';
-import { createFakeCalendar, type FakeCalendar } from './fakeCalendar';
-import type { FakeDeviceOptions } from './fakeDeviceOptions';
-import { createFakePhotoLibrary, type FakePhotoLibrary } from './photos/fakePhotoLibrary';
-import { createFakeGeocoder } from './places/fakeGeocoder';
-import { createFakeDialogs, type FakeDialogs } from './system/fakeDialogs';
-import { createFakeExternalLinks } from './system/fakeExternalLinks';
-import { createFakePermission } from './system/fakePermission';
-import { createFakeStore, type FakeStore } from './fakeStore';
 import { FakeCameraPreview } from './ar/FakeCameraPreview';
 import {
   createFakeCompass,
@@ -15,9 +7,17 @@ import {
   type FakeCompass,
   type FakeLocationService,
 } from './ar/fakeSensors';
+import { createFakeCalendar, type FakeCalendar } from './fakeCalendar';
+import type { FakeDeviceOptions } from './fakeDeviceOptions';
+import { createFakeStore, type FakeStore } from './fakeStore';
 import { FakeAerialView } from './map/FakeAerialView';
 import { FakeMapView } from './map/FakeMapView';
+import { createFakePhotoLibrary, type FakePhotoLibrary } from './photos/fakePhotoLibrary';
+import { createFakeGeocoder } from './places/fakeGeocoder';
+import { createFakeDialogs, type FakeDialogs } from './system/fakeDialogs';
+import { createFakeExternalLinks } from './system/fakeExternalLinks';
 import { createFakeNetworkStatus, type FakeNetworkStatus } from './system/fakeNetworkStatus';
+import { createFakePermission } from './system/fakePermission';
 
 export interface FakeDevice extends Pick<
   Dependencies,

@@ -18,7 +18,7 @@ export const fakeDeviceOptionsSchema = z.object({
   lat: z.coerce.number().default(53.548),
   lng: z.coerce.number().default(9.985),
   compass: z.enum(['ready', 'uncalibrated', 'unavailable']).default('ready'),
-  heading: z.coerce.number().default(298),
+  heading: z.coerce.number().default(284),
 });
 
 export type FakeDeviceOptions = z.infer<typeof fakeDeviceOptionsSchema>;

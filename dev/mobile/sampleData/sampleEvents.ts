@@ -11,6 +11,10 @@ const ARTIST_NAMES = (
   'Neon Pastoral, Hollow Pines, Kite Season, Ines Varga, Static Bloom, Low Orbit Club, Ferro, Winter Arcade, ' +
   'Dune Letters, Cassette Park, Odile Noor, Brass Lantern, Quiet Motors, Yuna Okabe'
 ).split(', ');
+const SUPPORT_NAME_PARTS = [
+  'Amber Distant Early Gentle Indigo Minor Northern Plastic Rusty Sunday'.split(' '),
+  'Atlas Cranes Ferns Harbours Kiosk Lamps Postcards Signals Tides Weather'.split(' '),
+];
 const NOTES = [
   'Front row, right by the bass amp. Ears rang for two days.',
   'The power went out, so they finished the set acoustic.',
@@ -47,9 +51,9 @@ function createEarlierEvents(today: IsoDate): EventDraft[] {
     const venue = random.pickItem(Object.values(VENUES), 2);
     if (random.getFraction() < 0.06) return createDraft(date, ['Marlow Quartet'], venue, { role: 'played' });
 
-    const artistNames = Array.from({ length: random.getInteger(1, 2) }, () =>
-      random.pickItem(ARTIST_NAMES, 1.6),
-    );
+    const artistNames = [random.pickItem(ARTIST_NAMES, 1.6)];
+    if (random.getFraction() < 0.5)
+      artistNames.push(SUPPORT_NAME_PARTS.map((words) => random.pickItem(words)).join(' '));
     return createDraft(date, artistNames, venue, {
       rating: random.getFraction() < 0.6 ? random.getInteger(3, 5) : null,
       note: random.getFraction() < 0.25 ? random.pickItem(NOTES) : null,

@@ -85,7 +85,8 @@ export const layoutStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrappingRow: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: spacing.sm },
   stack: { gap: spacing.md },
-  screenMargin: { paddingHorizontal: spacing.lg },
+  screenMargin: { paddingLeft: spacing.lg, paddingRight: spacing.lg },
+  listHeader: { paddingLeft: spacing.lg, paddingRight: spacing.lg, paddingBottom: spacing.sm },
   /** Covers the parent without receiving touches. */
   passiveOverlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });

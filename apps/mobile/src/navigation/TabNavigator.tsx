@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -9,9 +10,8 @@ import { Icon } from '../components/text/Icon';
 import { useTheme } from '../components/theme';
 import { ConcertsScreen } from '../screens/concerts/ConcertsScreen';
 import { MapScreen } from '../screens/map/MapScreen';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StatisticsScreen } from '../screens/statistics/StatisticsScreen';
 import type { TabParameters } from './routes/routeParameters';
 
 const Tab = createBottomTabNavigator<TabParameters>();

@@ -2,21 +2,21 @@ import type { ComponentType } from 'react';
 import type { Calendar } from './calendar';
 import type { Clock } from './clock';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Camera, Compass, LocationService } from './map/arDevices';
+import type { Maps } from './map/maps';
 import type { PhotoFileStore } from './photos/photoFileStore';
 import type { PhotoLibrary } from './photos/photoLibrary';
 import type { PhotoPicker } from './photos/photoPicker';
-import type { Camera, Compass, LocationService } from './map/arDevices';
-import type { Maps } from './map/maps';
-import type { NetworkStatus } from './system/networkStatus';
-import type { Store } from './store';
-import type { Sharing } from './system/sharing';
 import type { Geocoder } from './places/geocoder';
 import type { PlaceSearch } from './places/placeSearch';
 import type { SqlConnection } from './sqlConnection';
+import type { Store } from './store';
 import type { DateFieldProps } from './system/dateField';
 import type { Dialogs } from './system/dialogs';
 import type { ExternalLinks } from './system/externalLinks';
 import type { Haptics } from './system/haptics';
+import type { NetworkStatus } from './system/networkStatus';
+import type { Sharing } from './system/sharing';
 
 /** Every device and network capability. Only entry points construct it. */
 export interface Dependencies {

@@ -5,7 +5,18 @@ import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../theme';
 import type { ChoiceProps } from './SegmentedControl';
 import { Touchable } from './Touchable';
 
-export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+interface ChipGroupProps<Value> extends ChoiceProps<Value> {
+  /** Arranges the chips in four equal columns. */
+  isGrid?: boolean;
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isGrid,
+}: ChipGroupProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -18,7 +29,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProp
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isGrid && styles.gridCell]}
           >
             <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
               <AppText variant="detailStrong" color={isSelected ? 'background' : 'text'}>
@@ -35,6 +46,7 @@ export function ChipGroup<Value>({ label, options, value, onChange }: ChoiceProp
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  gridCell: { flexGrow: 1, minWidth: '21%' },
   chip: {
     minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',

@@ -1,11 +1,10 @@
 import { LegendList } from '@legendapp/list/react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { RecordGroup } from '../../domain/events/grouping';
 import { useBottomPadding } from '../layout/useBottomPadding';
 import { Message } from '../states/MessageState';
-import { layoutStyles, spacing } from '../theme';
+import { layoutStyles } from '../theme';
 import { RecordRow } from './RecordRow';
 
 export interface RecordListItem {
@@ -30,7 +29,7 @@ export function RecordList({
       keyExtractor={(item) => item.group.record.id}
       renderItem={({ item }) => <RecordRow {...item} />}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={layoutStyles.listHeader}
       ListEmptyComponent={
         <Message icon={SearchX} title="No matches" message="Check the spelling, or try fewer words." />
       }
@@ -43,5 +42,3 @@ export function RecordList({
     />
   );
 }
-
-const styles = StyleSheet.create({ header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });

@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useReducer } from 'react';
 import { canReadLibrary } from '../../domain/photos/photos';
 import { createPhotoMatcher } from '../../services/photos/photoMatcher';
+import { useForegroundEffect } from '../device/useForegroundEffect';
 import { usePreferences } from '../preferences';
 import { reloadQueries } from '../queryClient';
 import { useCatalog } from '../records/catalog';
-import { useForegroundEffect } from '../device/useForegroundEffect';
 import { useServiceContext } from '../useServiceContext';
 import { photoKeys, usePhotoAccess } from './photos';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { EventRowContext } from '../../domain/events/eventRowContext';
-import { useCoverPhotoUris } from '../photos/photos';
 import { useToday } from '../device/useToday';
+import { useCoverPhotoUris } from '../photos/photos';
 import { useAddToCalendar, useOpenRoute } from './calendarAndRoute';
 import { useDeleteEvent } from './events';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AddEventButton } from '../../components/events/AddEventButton';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
+import { AddEventButton } from '../../components/events/AddEventButton';
 import { SearchableRecordList } from '../../components/records/SearchableRecordList';
 import { MessageState } from '../../components/states/MessageState';
 import { QueryContent } from '../../components/states/QueryContent';

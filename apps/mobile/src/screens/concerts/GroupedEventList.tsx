@@ -1,10 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChipGroup } from '../../components/controls/ChipGroup';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { EventList } from '../../components/events/EventList';
 import { ROLE_FILTER_OPTIONS } from '../../components/events/roleOptions';
-import { ChipGroup } from '../../components/controls/ChipGroup';
 import { Message } from '../../components/states/MessageState';
 import { layoutStyles, spacing } from '../../components/theme';
 import {

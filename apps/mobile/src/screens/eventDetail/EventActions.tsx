@@ -31,7 +31,7 @@ function ActionTile({ label, icon, isBusy, onPress }: ActionTileProps): ReactNod
       style={[styles.tile, { backgroundColor: colors.surface }]}
     >
       {isBusy ? <Spinner /> : <Icon icon={icon} />}
-      <AppText variant="caption" align="center">
+      <AppText variant="caption" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
     </Touchable>
@@ -60,10 +60,9 @@ export function EventActions({ event }: { event: EventSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
-    flexGrow: 1,
-    minWidth: '27%',
+    flex: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,

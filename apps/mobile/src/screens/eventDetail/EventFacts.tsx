@@ -12,8 +12,8 @@ import { getEventOrdinals } from '../../domain/events/eventRelations';
 import { getEventStatus } from '../../domain/events/eventStatus';
 import { formatOrdinal, joinDetails } from '../../domain/formatter';
 import type { EventSummary } from '../../domain/records';
-import { useFormatter } from '../../hooks/useDependencies';
 import { useToday } from '../../hooks/device/useToday';
+import { useFormatter } from '../../hooks/useDependencies';
 
 export function EventFacts({
   event,

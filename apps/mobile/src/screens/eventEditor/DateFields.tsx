@@ -88,6 +88,7 @@ export function DateFields(): ReactNode {
         <View style={styles.partialDate}>
           {precision === 'month' && (
             <ChipGroup
+              isGrid
               label="Month"
               options={MONTHS.map((value) => ({ value, label: formatMonth(value, 'shortMonth') }))}
               value={month}

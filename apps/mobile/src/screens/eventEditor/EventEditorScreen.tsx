@@ -17,10 +17,10 @@ import { createEventFormValues, parseEventForm, type EventFormValues } from '../
 import { createEventFormSchema } from '../../domain/forms/eventFormSchema';
 import type { Catalog } from '../../domain/records';
 import { formatLocation } from '../../domain/venues/countries';
+import { useToday } from '../../hooks/device/useToday';
 import { useCatalog } from '../../hooks/records/catalog';
 import { useSaveEvent } from '../../hooks/records/events';
 import { useEditorGuard } from '../../hooks/useEditorGuard';
-import { useToday } from '../../hooks/device/useToday';
 import type { ScreenProps } from '../../navigation/routes/routeParameters';
 import { ArtistsField } from './ArtistsField';
 import { DateFields } from './DateFields';

@@ -6,10 +6,10 @@ import { Button } from '../../components/controls/Button';
 import { HeaderButton } from '../../components/headers/SheetHeader';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { useBottomPadding } from '../../components/layout/useBottomPadding';
-import { PHOTO_COLUMN_COUNT, PHOTO_TILE_PADDING, PhotoTile } from '../../components/photos/PhotoTile';
+import { PHOTO_COLUMN_COUNT, PhotoTile } from '../../components/photos/PhotoTile';
 import { MessageState } from '../../components/states/MessageState';
 import { QueryContent } from '../../components/states/QueryContent';
-import { layoutStyles, spacing } from '../../components/theme';
+import { layoutStyles } from '../../components/theme';
 import type { EventPhoto } from '../../domain/photos/photos';
 import type { PhotoId } from '../../domain/records';
 import { useEventPhotos, useRemovePhotos } from '../../hooks/photos/photos';
@@ -83,7 +83,7 @@ export function PhotoGridScreen({ navigation, route }: ScreenProps<'PhotoGrid'>)
             estimatedItemSize={96}
             recycleItems
             style={layoutStyles.fill}
-            contentContainerStyle={{ paddingBottom, paddingHorizontal: spacing.lg - PHOTO_TILE_PADDING }}
+            contentContainerStyle={{ paddingBottom }}
           />
         )}
       </QueryContent>

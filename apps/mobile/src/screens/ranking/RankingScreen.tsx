@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useBottomPadding } from '../../components/layout/useBottomPadding';
 import { QueryContent } from '../../components/states/QueryContent';
 import { RANKING_ROW_HEIGHT, RankingRow } from '../../components/statistics/RankingRow';
-import { layoutStyles, spacing } from '../../components/theme';
+import { layoutStyles } from '../../components/theme';
 import type { EventSummary } from '../../domain/records';
 import { useCatalog } from '../../hooks/records/catalog';
 import { useOpenEventSelection, useStatistics } from '../../hooks/statistics/statistics';
@@ -43,7 +43,7 @@ function RankingList({
       estimatedItemSize={RANKING_ROW_HEIGHT}
       recycleItems
       style={layoutStyles.fill}
-      contentContainerStyle={{ paddingBottom, paddingHorizontal: spacing.lg }}
+      contentContainerStyle={{ paddingBottom, ...layoutStyles.screenMargin }}
     />
   );
 }

@@ -2,7 +2,6 @@ import { RETENTION_DAYS } from '@concert-history/protocol/limits';
 import { LegendList } from '@legendapp/list/react-native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Thumbnail } from '../../components/art/Cover';
 import { TextButton } from '../../components/controls/TextButton';
 import { ListRow } from '../../components/layout/ListRow';
@@ -10,7 +9,7 @@ import { useBottomPadding } from '../../components/layout/useBottomPadding';
 import { MessageState } from '../../components/states/MessageState';
 import { QueryContent } from '../../components/states/QueryContent';
 import { AppText } from '../../components/text/AppText';
-import { layoutStyles, spacing } from '../../components/theme';
+import { layoutStyles } from '../../components/theme';
 import { getEventTitle } from '../../domain/events/eventTitle';
 import { countRemainingRetentionDays } from '../../domain/events/retention';
 import { joinDetails } from '../../domain/formatter';
@@ -70,12 +69,10 @@ function DeletedEventList({ events }: { events: EventSummary[] }): ReactNode {
           {RETENTION_NOTE}
         </AppText>
       }
-      ListHeaderComponentStyle={styles.note}
+      ListHeaderComponentStyle={layoutStyles.listHeader}
       recycleItems
       style={layoutStyles.fill}
       contentContainerStyle={{ paddingBottom }}
     />
   );
 }
-
-const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });

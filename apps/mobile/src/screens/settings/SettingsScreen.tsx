@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
@@ -8,7 +9,6 @@ import { ListRow } from '../../components/layout/ListRow';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Section } from '../../components/layout/Section';
 import { TabScreen } from '../../components/layout/TabScreen';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { Entitlement } from '../../domain/statistics/entitlement';
 import { useEntitlement } from '../../hooks/statistics/entitlement';
 import { PhotoSettings } from './PhotoSettings';

@@ -14,15 +14,10 @@ export interface Bar {
 }
 
 const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 92;
 
 /** Bars share the width. If they do not fit, the chart scrolls and starts at the last one. */
-export function BarChart({
-  bars,
-  maxBarHeight = 92,
-}: {
-  bars: readonly Bar[];
-  maxBarHeight?: number;
-}): ReactNode {
+export function BarChart({ bars }: { bars: readonly Bar[] }): ReactNode {
   const { colors } = useTheme();
   const { formatNumber } = useFormatter();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -33,7 +28,7 @@ export function BarChart({
       value === 0
         ? { height: 1, backgroundColor: colors.separator }
         : {
-            height: Math.max(MIN_BAR_HEIGHT, (maxBarHeight * value) / maxValue),
+            height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * value) / maxValue),
             backgroundColor: value === maxValue ? colors.accent : colors.accentMuted,
           };
     const content = (

@@ -69,7 +69,7 @@ export function LockedStatistics({ isAwaitingApproval }: { isAwaitingApproval: b
         <View accessible role="img" aria-label="An example of the statistics" style={layoutStyles.stack}>
           <TotalsCard totals={EXAMPLE_TOTALS} period="since 2018" badge="Example" />
           <Card style={styles.chart}>
-            <BarChart bars={EXAMPLE_BARS} maxBarHeight={52} />
+            <BarChart bars={EXAMPLE_BARS} />
           </Card>
         </View>
         <View style={styles.benefits}>
