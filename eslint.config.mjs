@@ -1,6 +1,6 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import prettierConfig from 'eslint-config-prettier/flat';
-import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
 /** Maps each directory under src/ to the sibling directories and files that it may import. */

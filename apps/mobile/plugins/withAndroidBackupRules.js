@@ -1,6 +1,6 @@
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 const { mkdir, writeFile } = require('node:fs/promises');
 const path = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
 // An include list excludes everything else, so secure storage never leaves the device. Android skips the whole
 // cloud backup above 25 MB, so photos are included only in device-to-device transfers.
