@@ -19,6 +19,8 @@ export async function startTemporaryServer(
   const server = await startDevServer({ ...options, ...storage });
 
   async function close(): Promise<void> {
+    // A browser keeps unused connections open, which a graceful close would wait for.
+    server.app.server.closeAllConnections();
     await server.close();
     await database.drop();
     await rm(fileDirectory, { recursive: true });

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { upsertRows } from '../../apps/mobile/src/database/bulkStatements';
 import { deleteEvent } from '../../apps/mobile/src/database/records/eventRepository';
 import { DAY_MS } from '../../apps/mobile/src/domain/dates';
 import { ApiError } from '../../apps/mobile/src/domain/sync/apiError';
@@ -158,6 +159,27 @@ test('an offline edit that revives a purged event revives its photos', async () 
 
   expect(await listLivePhotos(phone)).toEqual([photo]);
   expect(listFilePaths(phone)).toEqual([photo.filePath]);
+});
+
+test('a dismissal that is repeated after its purge syncs', async () => {
+  const { id, updatedAt } = await addDismissal(phone, event.id, phone.generateId());
+  await upsertRows(phone.database, 'tombstones', [
+    { tableName: 'photos', id, updatedAt, syncState: 'local' },
+  ]);
+
+  await syncDevices(phone, tablet);
+
+  expect(await listLivePhotos(tablet)).toMatchObject([{ id, dismissed: 1 }]);
+});
+
+test('a photo that never reached the server is purged with its event on the device', async () => {
+  await addManualPhoto(phone, event.id);
+  await deleteEvent(phone.database, event.id, event.updatedAt);
+  phone.clock.advanceTime(31 * DAY_MS);
+
+  await purgeExpiredRows(phone);
+
+  expect([...(await listLivePhotos(phone)), ...listFilePaths(phone)]).toEqual([]);
 });
 
 test('a file that a server restore lost is uploaded again', async () => {

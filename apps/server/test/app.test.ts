@@ -29,6 +29,15 @@ test('the OpenAPI description has the limits of the wire schemas', async () => {
   expect(changes.properties.artists.items.properties.name.maxLength).toBe(120);
 });
 
+test('the dev server lets the browser preview read a 401', async () => {
+  const origin = 'http://localhost:8210';
+
+  const response = await fetch(`${server.url}/sync/pull`, { method: 'POST', headers: { origin } });
+
+  expect(response.status).toBe(401);
+  expect(response.headers.get('access-control-allow-origin')).toBe(origin);
+});
+
 test('instances share the request limit of each client address', async () => {
   const overrides = { authRequestsPerMinute: 1 };
   const instances = [

@@ -12,7 +12,7 @@ declare module 'fastify' {
 /** Rejects every request to `scope` that lacks a valid access token, before its body is read. */
 export function requireAuthentication(scope: FastifyInstance, context: ServiceContext): void {
   scope.decorateRequest('ownerId', '');
-  scope.addHook('onRequest', async (request) => {
+  scope.addHook('preParsing', async (request) => {
     const accessToken = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
     request.ownerId = await verifyAccessToken(context, accessToken);
   });

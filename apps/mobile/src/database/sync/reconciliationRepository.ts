@@ -25,6 +25,14 @@ export async function clearUnreconciledIds(database: Database): Promise<void> {
   await database.deleteFrom('unreconciledIds').execute();
 }
 
+/** A dismissal has a deterministic id, so it can be written again after its purge. A batch must not have both. */
+export async function deleteSupersededTombstones(database: Database): Promise<void> {
+  await sql`
+    DELETE FROM tombstones
+    WHERE ${IS_PENDING} AND tableName = 'photos' AND EXISTS (SELECT 1 FROM photos WHERE id = tombstones.id)
+  `.execute(database);
+}
+
 /** A duplicate or a deleted reference always involves a row that is pending or has just arrived. */
 function selectChangedIds(tableName: SyncedTableName): RawBuilder<string> {
   return sql`(

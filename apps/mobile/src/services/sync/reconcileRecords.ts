@@ -3,6 +3,7 @@ import { parseArtistIds, serializeArtistIds } from '../../database/records/event
 import type { ArtistRow, Database, VenueRow } from '../../database/schema';
 import {
   clearUnreconciledIds,
+  deleteSupersededTombstones,
   listDuplicateCandidates,
   listLiveEventsReferencing,
   restoreReferencedRows,
@@ -65,6 +66,7 @@ export function reconcileRecords(database: Database): Promise<boolean> {
     const restoredArtistCount = await restoreReferencedRows(transaction, 'artists');
     const restoredVenueCount = await restoreReferencedRows(transaction, 'venues');
     const mergedGroupCount = await mergeDuplicates(transaction);
+    await deleteSupersededTombstones(transaction);
     await clearUnreconciledIds(transaction);
     return restoredArtistCount + restoredVenueCount + mergedGroupCount > 0;
   });
