@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import fastify from 'fastify';
 import { exportJWK, exportPKCS8, generateKeyPair, jwtVerify, SignJWT, type JWTPayload } from 'jose';
+import { randomUUID } from 'node:crypto';
 import { APPLE_ISSUER, type AppleSettings } from '../../apps/server/src/adapters/httpAppleIdentity';
 
 const CLIENT_ID = 'com.example.concerthistory';

@@ -1,7 +1,7 @@
+import { sql } from 'kysely';
 import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { insertTestEvent } from '../../apps/mobile/test/support/testContext';
 import { dumpDatabase, setUpTestServer } from '../../apps/server/test/support/testServer';
 import { startServerProcess } from '../../dev/server/serverProcess';

@@ -1,9 +1,9 @@
-import { constants as zlibConstants } from 'node:zlib';
 import fastifyCompress from '@fastify/compress';
 import fastifyHelmet from '@fastify/helmet';
 import fastifySwagger from '@fastify/swagger';
 import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { constants as zlibConstants } from 'node:zlib';
 import { getLoggerOptions, type LogSettings } from './logging';
 import { schedulePurge } from './purgeSchedule';
 import { registerAccountRoutes } from './routes/accountRoutes';
@@ -15,8 +15,8 @@ import { registerPhotoRoutes } from './routes/photoRoutes';
 import { registerSessionRoutes } from './routes/sessionRoutes';
 import { registerSignInRoutes } from './routes/signInRoutes';
 import { registerSyncRoutes } from './routes/syncRoutes';
-import { disableKeepAliveOnClose } from './shutdown';
 import type { ServiceContext } from './services/serviceContext';
+import { disableKeepAliveOnClose } from './shutdown';
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
 const GZIP_CHUNK_BYTES = 256 * 1024;

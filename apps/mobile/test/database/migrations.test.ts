@@ -1,7 +1,7 @@
+import { sql } from 'kysely';
 import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { sql } from 'kysely';
 import { openNodeSqlConnection } from '../../../../dev/node/nodeSqlConnection';
 import { applyMigrations, MIGRATIONS } from '../../src/database/migrations';
 import { openDatabase } from '../../src/database/openDatabase';

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { INITIAL_CURSOR } from '@concert-history/protocol/sync';
 import { Kysely, PostgresDialect } from 'kysely';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { Pool } from 'pg';
 import { createTemporaryDatabase, executeSql } from '../../../../dev/server/databases';
 import { findAccountByEmail } from '../../src/database/account/accountRepository';

@@ -1,5 +1,5 @@
-import { randomBytes } from 'node:crypto';
 import { MAX_PHOTO_BYTES } from '@concert-history/protocol/limits';
+import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { buildPhotoRecord, createImage } from '../support/builders';
 import { buildUploadForm, createAuthenticatedClient } from '../support/testClient';

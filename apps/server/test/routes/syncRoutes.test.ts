@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { countChanges, INITIAL_CURSOR } from '@concert-history/protocol/sync';
+import { randomUUID } from 'node:crypto';
 import {
   buildArtistRecord,
   buildEventRecord,

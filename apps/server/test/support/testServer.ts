@@ -1,6 +1,6 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
-import { sql } from 'kysely';
 import { createFakeClock } from '../../../../dev/mobile/fakes/fakeClock';
 import { startDevServer } from '../../../../dev/server/devServer';
 import { startTemporaryServer } from '../../../../dev/server/temporaryServer';

@@ -1,6 +1,6 @@
-import { randomInt } from 'node:crypto';
 import type { CodeConfirmation, CodeRequest, Session } from '@concert-history/protocol/account';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@concert-history/protocol/limits';
+import { randomInt } from 'node:crypto';
 import {
   findAccountByEmail,
   insertEmailAccount,

@@ -1,5 +1,5 @@
-import { createHmac, randomBytes } from 'node:crypto';
 import { compactDecrypt, CompactEncrypt } from 'jose';
+import { createHmac, randomBytes } from 'node:crypto';
 
 type KeyPurpose = 'accessToken' | 'refreshToken' | 'emailCode' | 'rateLimit' | 'appleNonce' | 'appleToken';
 
