@@ -6,10 +6,14 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import gazetteerAssetId from './assets/gazetteer/gazetteer.db';
+import { createExpoAppleAuthentication } from './src/adapters/account/expoAppleAuthentication';
+import { createHttpAccountApi } from './src/adapters/account/httpAccountApi';
+import { NativeAppleButton } from './src/adapters/account/NativeAppleButton';
 import { createExpoCamera } from './src/adapters/ar/expoCamera';
 import { createExpoCompass } from './src/adapters/ar/expoCompass';
 import { createExpoLocationService } from './src/adapters/ar/expoLocationService';
 import { createExpoCalendar } from './src/adapters/calendar/expoCalendar';
+import { createExpoFilePicker } from './src/adapters/import/expoFilePicker';
 import { createNativeMaps } from './src/adapters/map/nativeMaps';
 import { createExpoPhotoLibrary } from './src/adapters/photos/expoPhotoLibrary';
 import { createNativePhotoPicker } from './src/adapters/photos/nativePhotoPicker';
@@ -22,6 +26,7 @@ import {
 import { createExpoPhotoFileStore } from './src/adapters/storage/expoPhotoFileStore';
 import { openExpoSqlConnection } from './src/adapters/storage/expoSqlConnection';
 import { createExpoStore } from './src/adapters/store/expoStore';
+import { createHttpSyncApi } from './src/adapters/sync/httpSyncApi';
 import { createExpoHaptics } from './src/adapters/system/expoHaptics';
 import { createExpoNetworkStatus } from './src/adapters/system/expoNetworkStatus';
 import { createExpoSharing } from './src/adapters/system/expoSharing';
@@ -34,6 +39,8 @@ import { STATISTICS_PRODUCT_ID } from './src/domain/statistics/entitlement';
 import type { Dependencies } from './src/ports/dependencies';
 
 void SplashScreen.preventAutoHideAsync();
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 
 const dependencies: Dependencies = {
   clock: { getNow: () => new Date() },
@@ -64,6 +71,15 @@ const dependencies: Dependencies = {
   calendar: createExpoCalendar(),
   store: createExpoStore(STATISTICS_PRODUCT_ID),
   sharing: createExpoSharing(),
+  filePicker: createExpoFilePicker(),
+
+  hasServer: apiUrl !== '',
+  accountApi: createHttpAccountApi(apiUrl),
+  syncApi: createHttpSyncApi(apiUrl),
+  appleAuthentication: createExpoAppleAuthentication({
+    isConfigured: process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'true',
+  }),
+  AppleButton: NativeAppleButton,
 };
 
 function ProductionApp(): ReactNode {

@@ -6,14 +6,18 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AppToaster } from './components/states/AppToaster';
+import { BusyOverlay } from './components/states/BusyOverlay';
 import { useDisplayFonts } from './components/text/useDisplayFonts';
 import { layoutStyles, useTheme } from './components/theme';
+import { useIsSessionEnding } from './hooks/account/account';
+import { useMergePromptAfterSignIn } from './hooks/account/signedOutEvents';
+import { useSyncTriggers } from './hooks/account/sync';
 import { usePhotoMatching } from './hooks/photos/usePhotoMatching';
 import { createQueryClient } from './hooks/queryClient';
 import { useEntitlementVerification } from './hooks/statistics/entitlement';
 import { DependenciesContext } from './hooks/useDependencies';
-import { OwnerDatabaseContext } from './hooks/useServiceContext';
-import { useStartup } from './hooks/useStartup';
+import { SessionContext } from './hooks/useServiceContext';
+import { useSessionLoader } from './hooks/useSessionLoader';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { Dependencies } from './ports/dependencies';
 import { FatalErrorScreen } from './screens/fatalError/FatalErrorScreen';
@@ -22,32 +26,39 @@ import { FatalErrorScreen } from './screens/fatalError/FatalErrorScreen';
 function BackgroundTasks(): ReactNode {
   usePhotoMatching();
   useEntitlementVerification();
-  return null;
+  useSyncTriggers();
+  useMergePromptAfterSignIn();
+  return useIsSessionEnding() && <BusyOverlay label="Updating your account…" />;
 }
 
 function AppContent(): ReactNode {
   const areFontsSettled = useDisplayFonts();
-  const startup = useStartup();
+  const { data, isPending, isError, refetch } = useSessionLoader();
 
-  // The splash screen is still visible.
-  if (!areFontsSettled || startup.isPending) return null;
-  if (startup.isError) return <FatalErrorScreen cause="database" onRetry={() => void startup.refetch()} />;
+  // At launch, the splash screen is still visible.
+  if (!areFontsSettled || isPending) return null;
+  if (isError) return <FatalErrorScreen cause="database" onRetry={() => void refetch()} />;
 
-  const { ownerDatabase, queryClient } = startup.data;
   return (
-    <OwnerDatabaseContext key={ownerDatabase.ownerId} value={ownerDatabase}>
-      <QueryClientProvider client={queryClient}>
-        <RootNavigator />
-        <BackgroundTasks />
+    <SessionContext key={data.sessionId} value={data.session}>
+      <QueryClientProvider client={data.queryClient}>
+        <ErrorBoundary
+          fallbackRender={({ resetErrorBoundary }) => (
+            <FatalErrorScreen cause="render" onRetry={resetErrorBoundary} />
+          )}
+        >
+          <RootNavigator />
+          <BackgroundTasks />
+        </ErrorBoundary>
       </QueryClientProvider>
-    </OwnerDatabaseContext>
+    </SessionContext>
   );
 }
 
 /** The entry point provides the safe area context. */
 export function App({ dependencies }: { dependencies: Dependencies }): ReactNode {
   const { colors } = useTheme();
-  const [startupQueryClient] = useState(createQueryClient);
+  const [loaderQueryClient] = useState(createQueryClient);
 
   return (
     <DependenciesContext value={dependencies}>
@@ -55,14 +66,8 @@ export function App({ dependencies }: { dependencies: Dependencies }): ReactNode
         <KeyboardProvider>
           <StatusBar style="auto" />
           <ActionSheetProvider>
-            <QueryClientProvider client={startupQueryClient}>
-              <ErrorBoundary
-                fallbackRender={({ resetErrorBoundary }) => (
-                  <FatalErrorScreen cause="render" onRetry={resetErrorBoundary} />
-                )}
-              >
-                <AppContent />
-              </ErrorBoundary>
+            <QueryClientProvider client={loaderQueryClient}>
+              <AppContent />
             </QueryClientProvider>
           </ActionSheetProvider>
           <AppToaster />

@@ -1,10 +1,14 @@
+import { createHttpAccountApi } from '../../../apps/mobile/src/adapters/account/httpAccountApi';
 import { openExpoSqlConnection } from '../../../apps/mobile/src/adapters/storage/expoSqlConnection';
+import { createHttpSyncApi } from '../../../apps/mobile/src/adapters/sync/httpSyncApi';
 import type { Dependencies } from '../../../apps/mobile/src/ports/dependencies';
+import { createFakeAppleAuthentication } from '../../server/fakeAppleAuthentication';
 import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
 import { fakeDeviceOptionsSchema } from '../fakes/fakeDeviceOptions';
 import { sampleDataOptionsSchema, seedSampleData } from '../sampleData/seedSampleData';
 import { BrowserDateField } from './BrowserDateField';
 import { forwardBrowserEvents } from './browserEvents';
+import { createBrowserFilePicker } from './browserFiles';
 import { createBrowserPhotoFileStore } from './browserPhotoFileStore';
 import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserSharing } from './browserSharing';
@@ -35,6 +39,8 @@ export async function preparePreview(
   const deviceOptions = fakeDeviceOptionsSchema.parse({ ...deviceDefaults, ...parameters });
   const fakeDevice = createFakeDevice(deviceOptions, createBrowserStorage(`${namespace}/system`));
 
+  const apiUrl = parameters.api ?? process.env.EXPO_PUBLIC_API_URL ?? '';
+
   const dependencies = {
     ...fakeDevice,
     clock: { getNow: () => new Date() },
@@ -46,7 +52,12 @@ export async function preparePreview(
     photoFileStore: await createBrowserPhotoFileStore(namespace),
     sharing: createBrowserSharing(),
     photoPicker: createBrowserPhotoPicker(),
-    placeSearch: createPreviewPlaceSearch(),
+    placeSearch: await createPreviewPlaceSearch(),
+    filePicker: createBrowserFilePicker(),
+    hasServer: true,
+    accountApi: createHttpAccountApi(apiUrl),
+    syncApi: createHttpSyncApi(apiUrl),
+    appleAuthentication: createFakeAppleAuthentication(apiUrl),
     DateField: BrowserDateField,
   };
   forwardBrowserEvents(fakeDevice);

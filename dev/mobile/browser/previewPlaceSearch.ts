@@ -7,11 +7,11 @@ import type { PlaceSearch } from '../../../apps/mobile/src/ports/places/placeSea
 import type { SqlConnection } from '../../../apps/mobile/src/ports/sqlConnection';
 import { addFixedPlaces } from '../fakes/places/fixedPlaces';
 
-async function openGazetteerInMemory(): Promise<SqlConnection> {
+/** Downloads the gazetteer before the app starts, as an installation does, so that search works offline. */
+export async function createPreviewPlaceSearch(): Promise<PlaceSearch> {
   const response = await fetch(Asset.fromModule(gazetteerAssetId).uri);
-  return wrapExpoDatabase(await deserializeDatabaseAsync(new Uint8Array(await response.arrayBuffer())));
-}
-
-export function createPreviewPlaceSearch(): PlaceSearch {
-  return addFixedPlaces(createGazetteer(openGazetteerInMemory));
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const openConnection = async (): Promise<SqlConnection> =>
+    wrapExpoDatabase(await deserializeDatabaseAsync(bytes));
+  return addFixedPlaces(createGazetteer(openConnection));
 }

@@ -14,6 +14,7 @@ import { FakeAerialView } from './map/FakeAerialView';
 import { FakeMapView } from './map/FakeMapView';
 import { createFakePhotoLibrary, type FakePhotoLibrary } from './photos/fakePhotoLibrary';
 import { createFakeGeocoder } from './places/fakeGeocoder';
+import { FakeAppleButton } from './system/FakeAppleButton';
 import { createFakeDialogs, type FakeDialogs } from './system/fakeDialogs';
 import { createFakeExternalLinks } from './system/fakeExternalLinks';
 import { createFakeNetworkStatus, type FakeNetworkStatus } from './system/fakeNetworkStatus';
@@ -21,7 +22,7 @@ import { createFakePermission } from './system/fakePermission';
 
 export interface FakeDevice extends Pick<
   Dependencies,
-  'hideSplashScreen' | 'haptics' | 'externalLinks' | 'geocoder' | 'maps' | 'camera'
+  'hideSplashScreen' | 'haptics' | 'externalLinks' | 'geocoder' | 'maps' | 'camera' | 'AppleButton'
 > {
   dialogs: FakeDialogs;
   photoLibrary: FakePhotoLibrary;
@@ -53,5 +54,6 @@ export function createFakeDevice(options: FakeDeviceOptions, storage: KeyValueSt
     },
     location: createFakeLocationService(system, options),
     compass: createFakeCompass(options),
+    AppleButton: FakeAppleButton,
   };
 }

@@ -1,13 +1,23 @@
-import { createContext, useContext, useMemo } from 'react';
-import type { OwnerDatabase, ServiceContext } from '../services/serviceContext';
-import { useDependencies } from './useDependencies';
+import { createContext, useContext } from 'react';
+import type { ServiceContext } from '../services/serviceContext';
+import type { Session } from '../services/session';
 
-export const OwnerDatabaseContext = createContext<OwnerDatabase | null>(null);
+export interface SessionValue extends Session {
+  /** False for the session that the app launched with. */
+  isAfterAccountChange: boolean;
+  /** Replaces this session, its query cache and its screens with those of the stored account. */
+  reloadSession: () => void;
+}
+
+export const SessionContext = createContext<SessionValue | null>(null);
+
+export function useSession(): SessionValue {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('useSession requires a SessionContext provider');
+  return session;
+}
 
 /** The dependencies together with the database of the current account. */
 export function useServiceContext(): ServiceContext {
-  const dependencies = useDependencies();
-  const ownerDatabase = useContext(OwnerDatabaseContext);
-  if (!ownerDatabase) throw new Error('useServiceContext requires an OwnerDatabaseContext provider');
-  return useMemo(() => ({ ...dependencies, ...ownerDatabase }), [dependencies, ownerDatabase]);
+  return useSession().context;
 }

@@ -12,13 +12,16 @@ import { EventDetailScreen } from '../screens/eventDetail/EventDetailScreen';
 import { EventEditorScreen } from '../screens/eventEditor/EventEditorScreen';
 import { EventSelectionScreen } from '../screens/eventSelection/EventSelectionScreen';
 import { FlyOverScreen } from '../screens/flyOver/FlyOverScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { MergeRecordScreen } from '../screens/mergeRecord/MergeRecordScreen';
 import { NearbyVenuesScreen } from '../screens/nearbyVenues/NearbyVenuesScreen';
+import { NewCredentialsScreen } from '../screens/newCredentials/NewCredentialsScreen';
 import { PhotoGridScreen } from '../screens/photoGrid/PhotoGridScreen';
 import { PhotoViewerScreen } from '../screens/photoViewer/PhotoViewerScreen';
 import { PositionPickerScreen } from '../screens/positionPicker/PositionPickerScreen';
 import { RankingScreen } from '../screens/ranking/RankingScreen';
 import { RecentlyDeletedScreen } from '../screens/recentlyDeleted/RecentlyDeletedScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { TourDetailScreen } from '../screens/tourDetail/TourDetailScreen';
 import { VenueDetailScreen } from '../screens/venueDetail/VenueDetailScreen';
 import { VenueEditorScreen } from '../screens/venueEditor/VenueEditorScreen';
@@ -72,6 +75,8 @@ export function RootNavigator(): ReactNode {
           options={{ title: 'Recently deleted' }}
         />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: '' }} />
+        <Stack.Screen name="NewCredentials" component={NewCredentialsScreen} options={{ title: '' }} />
         <Stack.Screen name="PhotoGrid" component={PhotoGridScreen} options={{ title: 'Photos' }} />
         <Stack.Screen
           name="VenueList"
@@ -116,6 +121,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="ArtistEditor" component={ArtistEditorScreen} />
           <Stack.Screen name="MergeRecord" component={MergeRecordScreen} />
           <Stack.Screen name="YearInReview" component={YearInReviewScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} options={{ gestureEnabled: false }} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

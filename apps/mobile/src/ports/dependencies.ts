@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { AccountDependencies } from './account/accountDependencies';
 import type { Calendar } from './calendar';
 import type { Clock } from './clock';
 import type { KeyValueStorage } from './keyValueStorage';
@@ -11,15 +12,17 @@ import type { Geocoder } from './places/geocoder';
 import type { PlaceSearch } from './places/placeSearch';
 import type { SqlConnection } from './sqlConnection';
 import type { Store } from './store';
+import type { AppleButtonProps } from './system/appleButton';
 import type { DateFieldProps } from './system/dateField';
 import type { Dialogs } from './system/dialogs';
 import type { ExternalLinks } from './system/externalLinks';
+import type { FilePicker } from './system/filePicker';
 import type { Haptics } from './system/haptics';
 import type { NetworkStatus } from './system/networkStatus';
 import type { Sharing } from './system/sharing';
 
 /** Every device and network capability. Only entry points construct it. */
-export interface Dependencies {
+export interface Dependencies extends AccountDependencies {
   clock: Clock;
   /** Returns a random UUID. */
   generateId: () => string;
@@ -53,4 +56,9 @@ export interface Dependencies {
   calendar: Calendar;
   store: Store;
   sharing: Sharing;
+  filePicker: FilePicker;
+
+  /** False in a build without an API address, which offers no sign-in. */
+  hasServer: boolean;
+  AppleButton: ComponentType<AppleButtonProps>;
 }

@@ -15,6 +15,7 @@ import { createGazetteer } from '../../src/database/gazetteer/gazetteer';
 import { loadCatalog } from '../../src/database/records/catalogRepository';
 import { updatePreferences } from '../../src/services/preferences';
 import { waitUntilIdle } from './interactions';
+import { createMockServer } from './mockServer';
 import { createTestContext, insertTestEvent } from './testContext';
 
 const GAZETTEER_PATH = path.join(__dirname, '../../assets/gazetteer/gazetteer.db');
@@ -42,6 +43,7 @@ export async function createTestDevice({ events = [], preferences = {}, device =
   const context = await createTestContext({
     ...fakeDevice,
     locale: 'en-GB',
+    ...createMockServer(),
     placeSearch,
     DateField: TestDateField,
     ...overrides,

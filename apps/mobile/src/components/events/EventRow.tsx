@@ -20,7 +20,7 @@ interface EventRowProps {
 
 export function EventRow({ event, context, scope, isYearVisible }: EventRowProps): ReactNode {
   const { formatDate, formatCount } = useFormatter();
-  const badges = getEventBadges(event, context.today);
+  const badges = getEventBadges(event, context.today, context.isSignedIn);
   const labelParts = [
     getEventTitle(event),
     event.venue.name,

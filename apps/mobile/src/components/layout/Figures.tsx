@@ -4,7 +4,7 @@ import type { EventTotals } from '../../domain/events/eventRelations';
 import { pluralizeNoun } from '../../domain/formatter';
 import { useFormatter } from '../../hooks/useDependencies';
 import { AppText } from '../text/AppText';
-import { spacing } from '../theme';
+import { spacing, type ColorName } from '../theme';
 
 const TOTAL_NOUNS: Record<keyof EventTotals, [singular: string, plural?: string]> = {
   eventCount: ['concert'],
@@ -17,13 +17,14 @@ const TOTAL_NOUNS: Record<keyof EventTotals, [singular: string, plural?: string]
 interface FigureProps {
   value: string;
   label: string;
+  valueColor?: ColorName;
   isOnMedia?: boolean;
 }
 
-export function Figure({ value, label, isOnMedia }: FigureProps): ReactNode {
+export function Figure({ value, label, valueColor = 'text', isOnMedia }: FigureProps): ReactNode {
   return (
     <View accessible role="group" aria-label={`${value} ${label}`} style={styles.figure}>
-      <AppText variant="section" color={isOnMedia ? 'onMedia' : 'text'}>
+      <AppText variant="section" color={isOnMedia ? 'onMedia' : valueColor}>
         {value}
       </AppText>
       <AppText variant="detail" color={isOnMedia ? 'onMediaSecondary' : 'textSecondary'}>

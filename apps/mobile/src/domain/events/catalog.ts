@@ -1,5 +1,6 @@
 import { compareStrings, indexById } from '../collections';
 import type { Catalog, ConcertEvent, EventId, EventSummary } from '../records';
+import type { EventVersion } from '../sync/syncStatus';
 
 export function compareEventsNewestFirst(first: ConcertEvent, second: ConcertEvent): number {
   return (
@@ -32,4 +33,13 @@ export function upsertCatalogEvent(catalog: Catalog, savedEvent: EventSummary): 
     artists: newArtists.length > 0 ? [...catalog.artists, ...newArtists] : catalog.artists,
     venues: existingVenue ? catalog.venues : [...catalog.venues, event.venue],
   };
+}
+
+/** An event that was edited after its version in `syncedVersions` stays pending. */
+export function markCatalogEventsSynced(catalog: Catalog, syncedVersions: readonly EventVersion[]): Catalog {
+  const versionsById = indexById(syncedVersions);
+  const events = catalog.events.map((event): EventSummary =>
+    versionsById.get(event.id)?.updatedAt === event.updatedAt ? { ...event, syncState: 'synced' } : event,
+  );
+  return { ...catalog, events };
 }

@@ -1,10 +1,10 @@
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useQuery, useQueryClient, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { loadCatalog } from '../../database/records/catalogRepository';
 import type { Catalog } from '../../domain/records';
 import { reloadQueries } from '../queryClient';
 import { useServiceContext } from '../useServiceContext';
 
+/** A mutation that writes synced rows has a key under `all`, which starts a sync when it succeeds. */
 export const recordKeys = {
   all: ['records'],
   catalog: ['records', 'catalog'],
@@ -23,21 +23,21 @@ export interface CatalogCache {
   reloadCatalog: () => Promise<void>;
 }
 
+export function createCatalogCache(queryClient: QueryClient): CatalogCache {
+  function reloadCatalog(): Promise<void> {
+    return reloadQueries(queryClient, recordKeys.all);
+  }
+
+  async function patchCatalog(applyChange: (catalog: Catalog) => Catalog): Promise<void> {
+    // A running load may have read the database before the write, and would overwrite the patch.
+    if (queryClient.isFetching({ queryKey: recordKeys.catalog }) > 0) return reloadCatalog();
+    queryClient.setQueryData<Catalog>(recordKeys.catalog, (catalog) => catalog && applyChange(catalog));
+    await queryClient.invalidateQueries({ queryKey: recordKeys.deletedEvents });
+  }
+
+  return { patchCatalog, reloadCatalog };
+}
+
 export function useCatalogCache(): CatalogCache {
-  const queryClient = useQueryClient();
-
-  return useMemo(() => {
-    function reloadCatalog(): Promise<void> {
-      return reloadQueries(queryClient, recordKeys.all);
-    }
-
-    async function patchCatalog(applyChange: (catalog: Catalog) => Catalog): Promise<void> {
-      // A running load may have read the database before the write, and would overwrite the patch.
-      if (queryClient.isFetching({ queryKey: recordKeys.catalog }) > 0) return reloadCatalog();
-      queryClient.setQueryData<Catalog>(recordKeys.catalog, (catalog) => catalog && applyChange(catalog));
-      await queryClient.invalidateQueries({ queryKey: recordKeys.deletedEvents });
-    }
-
-    return { patchCatalog, reloadCatalog };
-  }, [queryClient]);
+  return createCatalogCache(useQueryClient());
 }

@@ -9,14 +9,21 @@ import type { EventDraft, EventId, EventSummary } from '../../domain/records';
 import { restoreEvent } from '../../services/records/restoreEvent';
 import { saveEvent, type SaveEventResult } from '../../services/records/saveEvent';
 import type { Mutation } from '../queryClient';
+import { useMutationSuccessEffect } from '../useMutationSuccessEffect';
 import { useServiceContext } from '../useServiceContext';
 import { recordKeys, useCatalogCache } from './catalog';
+
+const saveEventKey = [...recordKeys.all, 'saveEvent'];
+
+export function useEventSavedEffect(onSaved: () => void): void {
+  useMutationSuccessEffect(saveEventKey, onSaved);
+}
 
 export function useSaveEvent(): Mutation<EventDraft, SaveEventResult> {
   const context = useServiceContext();
   const { patchCatalog, reloadCatalog } = useCatalogCache();
   return useMutation({
-    mutationKey: recordKeys.all,
+    mutationKey: saveEventKey,
     mutationFn: (draft) => saveEvent(context, draft),
     onSuccess({ event, isVenueUpdated }) {
       context.haptics.playEffect('success');

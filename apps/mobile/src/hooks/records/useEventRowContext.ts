@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { EventRowContext } from '../../domain/events/eventRowContext';
 import { useToday } from '../device/useToday';
 import { useCoverPhotoUris } from '../photos/photos';
+import { useSession } from '../useServiceContext';
 import { useAddToCalendar, useOpenRoute } from './calendarAndRoute';
 import { useDeleteEvent } from './events';
 
@@ -12,10 +13,12 @@ export function useEventRowContext(): EventRowContext {
   const coverPhotoUris = useCoverPhotoUris();
   const addToCalendar = useAddToCalendar();
   const openRoute = useOpenRoute();
+  const isSignedIn = useSession().accountSession !== null;
   const deleteEvent = useDeleteEvent();
 
   return {
     today,
+    isSignedIn,
     coverPhotoUris,
     onAddToCalendar: addToCalendar,
     onRoute: (event) => openRoute(event.venue),

@@ -1,3 +1,4 @@
+import type { CodeRequest } from '@concert-history/protocol/account';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TourReference } from '../../domain/events/eventRelations';
@@ -20,6 +21,8 @@ import type { Coordinates } from '../../domain/venues/coordinates';
 interface EventEditorParameters {
   /** The initial values. With an id, the editor changes that event. */
   draft?: Partial<EventDraft>;
+  /** Shown above the form. */
+  notice?: { title: string; message: string };
   /** Returns to the calling screen after saving, instead of opening the event. */
   isDetailSkipped?: boolean;
   /** The result of the venue screens. */
@@ -65,6 +68,10 @@ export type RootStackParameters = {
   EventSelection: { title: string; eventIds: EventId[] };
   YearInReview: StatisticsFilter & { year: number };
 
+  SignIn: undefined;
+  NewCredentials: CodeRequest;
+
+  Import: undefined;
   ArtistsAndVenues: undefined;
   RecentlyDeleted: undefined;
   About: undefined;

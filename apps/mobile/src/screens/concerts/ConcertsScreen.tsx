@@ -12,6 +12,7 @@ import { spacing } from '../../components/theme';
 import { useCatalog } from '../../hooks/records/catalog';
 import { EmptyConcerts } from './EmptyConcerts';
 import { GroupedEventList } from './GroupedEventList';
+import { SyncNotice } from './SyncNotice';
 
 export function ConcertsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -42,6 +43,7 @@ export function ConcertsScreen(): ReactNode {
         </>
       }
     >
+      <SyncNotice />
       {hasEvents && searchQuery !== null && (
         <View style={styles.search}>
           <SearchField

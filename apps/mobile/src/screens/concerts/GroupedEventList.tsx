@@ -16,6 +16,7 @@ import {
 import { findNextPlannedEvent } from '../../domain/events/eventStatus';
 import { groupEvents, type EventGrouping, type SectionOrder } from '../../domain/events/grouping';
 import type { EventSummary } from '../../domain/records';
+import { useSyncNow } from '../../hooks/account/sync';
 import { useEventRowContext } from '../../hooks/records/useEventRowContext';
 import { useRecordNavigation } from '../../hooks/records/useRecordNavigation';
 import { NextEventTicket } from './NextEventTicket';
@@ -35,6 +36,7 @@ export function GroupedEventList({
   searchQuery: string;
 }): ReactNode {
   const rowContext = useEventRowContext();
+  const syncNow = useSyncNow();
   const { openRecord } = useRecordNavigation();
   const [grouping, setGrouping] = useState<EventGrouping>('year');
   const [order, setOrder] = useState<SectionOrder>('count');
@@ -70,6 +72,8 @@ export function GroupedEventList({
         rowContext={rowContext}
         rowScope={grouping === 'year' ? 'none' : grouping}
         hasStickyHeaders
+        onRefresh={rowContext.isSignedIn ? () => syncNow.mutate() : undefined}
+        refreshing={syncNow.isPending}
         onSelectRecord={openRecord}
         emptyState={
           <Message

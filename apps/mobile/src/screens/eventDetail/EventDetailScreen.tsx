@@ -25,6 +25,7 @@ import { EventFacts } from './EventFacts';
 import { EventPhotos } from './EventPhotos';
 import { LineUp } from './LineUp';
 import { Setlist } from './Setlist';
+import { TextConflicts } from './TextConflicts';
 import { VenueCard } from './VenueCard';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactNode {
@@ -76,6 +77,7 @@ function EventDetail({ event, allEvents }: { event: EventSummary; allEvents: Eve
       />
       <View style={styles.content}>
         <EventFacts event={event} allEvents={allEvents} />
+        <TextConflicts event={event} />
         <EventActions event={event} />
         {event.note !== null && <AppText selectable>{event.note}</AppText>}
         <EventPhotos event={event} />

@@ -14,6 +14,7 @@ import { formatOrdinal, joinDetails } from '../../domain/formatter';
 import type { EventSummary } from '../../domain/records';
 import { useToday } from '../../hooks/device/useToday';
 import { useFormatter } from '../../hooks/useDependencies';
+import { useSession } from '../../hooks/useServiceContext';
 
 export function EventFacts({
   event,
@@ -25,7 +26,7 @@ export function EventFacts({
   const { formatDate, formatNumber, formatCount } = useFormatter();
   const today = useToday();
   const ordinals = useMemo(() => getEventOrdinals(allEvents, event), [allEvents, event]);
-  const badges = getEventBadges(event, today);
+  const badges = getEventBadges(event, today, useSession().accountSession !== null);
 
   const dateText = event.endDate
     ? `${formatDate(event.date, 'medium')} – ${formatDate(event.endDate, 'medium')}`

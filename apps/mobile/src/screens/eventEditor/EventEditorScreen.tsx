@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
@@ -11,6 +12,7 @@ import { RowCard } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
 import { FormScreen } from '../../components/layout/ScrollScreen';
 import { Section } from '../../components/layout/Section';
+import { Banner } from '../../components/states/Banner';
 import { QueryContent } from '../../components/states/QueryContent';
 import { getUsualRole } from '../../domain/events/eventRelations';
 import { createEventFormValues, parseEventForm, type EventFormValues } from '../../domain/forms/eventForm';
@@ -40,7 +42,7 @@ function EventForm({
   route,
   catalog,
 }: ScreenProps<'EventEditor'> & { catalog: Catalog }): ReactNode {
-  const { draft, isDetailSkipped, selectedVenue } = route.params ?? {};
+  const { draft, notice, isDetailSkipped, selectedVenue } = route.params ?? {};
   const today = useToday();
   const saveEvent = useSaveEvent();
   const [defaultValues] = useState(() =>
@@ -75,6 +77,7 @@ function EventForm({
       />
       {/* The date and venue rows cannot take focus, so their errors need an explicit scroll. */}
       <FormScreen scrollToTopKey={errors.day || errors.venue ? submitCount : undefined}>
+        {notice && <Banner icon={CircleAlert} iconColor="warning" {...notice} />}
         <SegmentedControl
           label="Your role"
           options={ROLE_OPTIONS}

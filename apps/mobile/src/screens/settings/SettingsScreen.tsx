@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
@@ -11,6 +12,9 @@ import { Section } from '../../components/layout/Section';
 import { TabScreen } from '../../components/layout/TabScreen';
 import type { Entitlement } from '../../domain/statistics/entitlement';
 import { useEntitlement } from '../../hooks/statistics/entitlement';
+import { useSession } from '../../hooks/useServiceContext';
+import { AccountActions } from './AccountActions';
+import { AccountCard } from './AccountCard';
 import { PhotoSettings } from './PhotoSettings';
 
 function describeEntitlement({ unlocked, isAwaitingApproval }: Entitlement): string {
@@ -19,11 +23,13 @@ function describeEntitlement({ unlocked, isAwaitingApproval }: Entitlement): str
 }
 
 export function SettingsScreen(): ReactNode {
+  const { context, accountSession } = useSession();
   const entitlement = useEntitlement().data;
   const navigation = useNavigation();
   return (
     <TabScreen title="Settings">
       <ScrollScreen>
+        {context.hasServer && <AccountCard />}
         <PhotoSettings />
         <Section title="Your concerts">
           <RowCard>
@@ -31,6 +37,11 @@ export function SettingsScreen(): ReactNode {
               icon={Users}
               title="Artists and venues"
               onPress={() => navigation.navigate('ArtistsAndVenues')}
+            />
+            <ListRow
+              icon={FileSpreadsheet}
+              title="Import a spreadsheet"
+              onPress={() => navigation.navigate('Import')}
             />
             <ListRow
               icon={ChartColumn}
@@ -53,6 +64,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => navigation.navigate('About')}
           />
         </RowCard>
+        {accountSession && <AccountActions />}
       </ScrollScreen>
     </TabScreen>
   );

@@ -2,15 +2,13 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TicketFan } from '../../components/art/TicketFan';
-import { Button } from '../../components/controls/Button';
 import { AppText } from '../../components/text/AppText';
 import { layoutStyles, spacing } from '../../components/theme';
-import { useUpdatePreferences } from '../../hooks/preferences';
+import { WelcomeActions } from './WelcomeActions';
 
 export function WelcomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const updatePreferences = useUpdatePreferences();
   const artWidth = Math.max(160, Math.min(frame.width - spacing.xxl, frame.height - 470));
 
   return (
@@ -29,10 +27,7 @@ export function WelcomeScreen(): ReactNode {
           {'The concerts you saw and played, with their photos and places.\nNo ads, no tracking.'}
         </AppText>
       </View>
-      <Button
-        label="Continue without account"
-        onPress={() => updatePreferences.mutate({ hasSeenWelcome: true })}
-      />
+      <WelcomeActions />
     </ScrollView>
   );
 }

@@ -1,0 +1,60 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { toast } from 'sonner-native';
+import { signOut } from '../../services/account/authentication';
+import { deleteAccount, type DeleteAccountResult } from '../../services/account/deleteAccount';
+import type { AccountSession } from '../../services/session';
+import type { Mutation } from '../queryClient';
+import { useSession } from '../useServiceContext';
+
+const DELETION_FAILURE_MESSAGES = {
+  unreachable: 'Couldn’t reach the server. Check your connection and try again.',
+  sessionExpired: 'Sign in again to delete your account.',
+  failed: 'Couldn’t delete your account. Try again.',
+};
+
+const endSessionKey = ['endSession'];
+
+/** True during a sign-out or an account deletion, when an edit would go to a database that is about to close. */
+export function useIsSessionEnding(): boolean {
+  return useIsMutating({ mutationKey: endSessionKey }) > 0;
+}
+
+function useAccountSession(): AccountSession {
+  const { accountSession } = useSession();
+  if (!accountSession) throw new Error('useAccountSession requires a signed-in session');
+  return accountSession;
+}
+
+export function useSignOut(): Mutation {
+  const { context, syncScheduler } = useAccountSession();
+  const { reloadSession } = useSession();
+  return useMutation({
+    mutationKey: endSessionKey,
+    async mutationFn() {
+      await syncScheduler.stop();
+      await signOut(context);
+    },
+    // A stopped scheduler cannot restart, so a failed sign-out also needs a new session.
+    onSettled: reloadSession,
+    meta: { errorMessage: 'Couldn’t sign you out. Try again.' },
+  });
+}
+
+export function useDeleteAccount(): Mutation<{ keepRecords: boolean }, DeleteAccountResult> {
+  const { context, syncScheduler } = useAccountSession();
+  const { reloadSession } = useSession();
+  return useMutation({
+    mutationKey: endSessionKey,
+    mutationFn: (options) => deleteAccount(context, syncScheduler, options),
+    onSuccess({ status }) {
+      if (status === 'deleted') {
+        toast.success('Your account has been deleted');
+        reloadSession();
+      } else {
+        toast.error(DELETION_FAILURE_MESSAGES[status]);
+      }
+    },
+    onError: reloadSession,
+    meta: { errorMessage: DELETION_FAILURE_MESSAGES.failed },
+  });
+}

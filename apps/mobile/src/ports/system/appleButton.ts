@@ -1,0 +1,6 @@
+export interface AppleButtonProps {
+  isDarkTheme: boolean;
+  height: number;
+  cornerRadius: number;
+  onPress: () => void;
+}
