@@ -16,6 +16,8 @@ export function listLiveEventRowsByDate(
     .selectAll()
     .where('date', 'in', buildValueList(dates))
     .where('deleted', '=', 0)
+    .orderBy('createdAt')
+    .orderBy('id')
     .execute();
 }
 

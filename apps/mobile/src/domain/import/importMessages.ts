@@ -1,7 +1,13 @@
 import { MAX_ARTISTS_PER_EVENT } from '@concert-history/protocol/limits';
 import type { ArtistSeparator, ColumnField, DateOrder } from './importOptions';
 import type { RejectionReason } from './importPlan';
-import { MAX_COLUMN_COUNT, MAX_FILE_SIZE_MB, MAX_ROW_COUNT, type RefusalCause } from './table/importTable';
+import {
+  MAX_CELL_LENGTH,
+  MAX_COLUMN_COUNT,
+  MAX_FILE_SIZE_MB,
+  MAX_ROW_COUNT,
+  type RefusalCause,
+} from './table/importTable';
 
 const MAX_QUOTED_LENGTH = 40;
 const SAVE_AS_CSV =
@@ -83,6 +89,11 @@ export function describeRefusal(cause: RefusalCause): { title: string; remedy: s
       return { title: `This file is larger than ${MAX_FILE_SIZE_MB} MB`, remedy: SPLIT_FILE };
     case 'tooManyRows':
       return { title: `This file has more than ${formatLimit(MAX_ROW_COUNT)} rows`, remedy: SPLIT_FILE };
+    case 'cellTooLong':
+      return {
+        title: `A cell in this file has more than ${formatLimit(MAX_CELL_LENGTH)} characters`,
+        remedy: 'Shorten that cell, save the file, and choose it again.',
+      };
     case 'tooManyColumns':
       return {
         title: `This file has more than ${MAX_COLUMN_COUNT} columns`,

@@ -44,8 +44,8 @@ export interface DateExample {
 export type RequiredOption = 'columns' | 'dateOrder' | 'artist';
 
 export interface MatchRules {
-  /** False for this app's own export, where each row is a complete event. */
-  combinesRows: boolean;
+  /** In this app's own export, each row is a complete event. */
+  isOwnExport: boolean;
   /** False if the role is only the default, which does not tell two events apart. */
   comparesRoles: boolean;
 }

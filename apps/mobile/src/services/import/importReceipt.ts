@@ -8,12 +8,12 @@ import { createEventRow, getEventColumns, parseArtistIds } from '../../database/
 import { createVenueRow } from '../../database/records/venueRepository';
 import type { ArtistRow, EventRow, VenueRow } from '../../database/schema';
 import { applyRowChanges } from '../../database/syncColumns';
-import { indexById, memoizeByIdentity } from '../../domain/collections';
+import { groupByKey, indexById, memoizeByIdentity } from '../../domain/collections';
 import type { EventMatches } from '../../domain/import/importPlan';
 import { memoizeByText } from '../../domain/import/lookups';
-import { createVenueRegistry } from '../../domain/import/venues/venueRegistry';
 import type { IsoDateTime, VenueDraft } from '../../domain/records';
 import { getNameKey } from '../../domain/text';
+import { areDuplicateVenues, getVenueKey } from '../../domain/venues/venueIdentity';
 import type { WriteContext } from '../serviceContext';
 import type { Scheduler } from './scheduler';
 
@@ -55,15 +55,19 @@ async function createVenueIdResolver(
 ): Promise<IdResolver<VenueDraft, VenueRow>> {
   const storedRows = await listLiveVenues(database);
   const storedRowsById = indexById(storedRows);
+  const storedRowsByKey = groupByKey(storedRows, getVenueKey);
   const createdRows: VenueRow[] = [];
-  const registerVenue = createVenueRegistry(storedRows, (venue) => {
+  // A plan has one object per distinct venue.
+  const resolveId = memoizeByIdentity((venue: VenueDraft) => {
+    const storedRow =
+      storedRowsById.get(venue.id ?? '') ??
+      storedRowsByKey.get(getVenueKey(venue))?.find((row) => areDuplicateVenues(row, venue));
+    if (storedRow) return storedRow.id;
+
     const row = createVenueRow(generateId(), venue, now);
     createdRows.push(row);
-    return row;
+    return row.id;
   });
-  const resolveId = memoizeByIdentity(
-    (venue: VenueDraft) => (storedRowsById.get(venue.id ?? '') ?? registerVenue(venue)).id,
-  );
   return { resolveId, createdRows };
 }
 

@@ -5,18 +5,23 @@ import { splitIntoChunks } from '../../domain/collections';
 import { rejectEvent } from '../../domain/import/events/combineRows';
 import { findLimitViolation } from '../../domain/import/events/draftLimits';
 import {
-  claimExactMatch,
-  claimPartialMatch,
   createStoredEvent,
+  extendStoredEvent,
   getMatchKey,
+  MATCH_PASSES,
   type EventMatch,
   type StoredEvent,
 } from '../../domain/import/events/eventMatcher';
 import { mergeDrafts } from '../../domain/import/events/mergeDrafts';
-import type { EventMatches, ImportedEvent, ImportPlan } from '../../domain/import/importPlan';
+import type { EventMatches, ExtendedEvent, ImportedEvent, ImportPlan } from '../../domain/import/importPlan';
 import type { Scheduler } from './scheduler';
 
 const DATES_PER_STATEMENT = 1000;
+
+interface CollectedMatches extends Pick<EventMatches, 'duplicateRows' | 'rejectedRows'> {
+  /** Several imported events can extend one stored event. */
+  extensions: Map<StoredEvent, ExtendedEvent>;
+}
 
 async function loadStoredEvents(
   database: Database,
@@ -33,7 +38,7 @@ async function loadStoredEvents(
 }
 
 function recordMatch(
-  matches: EventMatches,
+  matches: CollectedMatches,
   event: ImportedEvent,
   { storedEvent, addedArtistNames }: EventMatch,
 ): void {
@@ -46,8 +51,19 @@ function recordMatch(
 
   const draft = mergeDrafts(storedEvent.draft, [{ ...event.draft, artistNames: addedArtistNames }]);
   const reason = findLimitViolation(draft);
-  if (reason) matches.rejectedRows.push(...rejectEvent(event, reason));
-  else matches.extendedEvents.push({ rowNumbers, eventId, addedArtistNames, draft });
+  if (reason) {
+    matches.rejectedRows.push(...rejectEvent(event, reason));
+    return;
+  }
+
+  const previous = matches.extensions.get(storedEvent);
+  matches.extensions.set(storedEvent, {
+    eventId,
+    draft,
+    rowNumbers: [...(previous?.rowNumbers ?? []), ...rowNumbers],
+    addedArtistNames: [...(previous?.addedArtistNames ?? []), ...addedArtistNames],
+  });
+  extendStoredEvent(storedEvent, draft);
 }
 
 /** Sorts `events` into new ones, extensions of stored events, and duplicates. */
@@ -59,18 +75,18 @@ export async function matchStoredEvents(
   const storedEvents = await loadStoredEvents(database, events, scheduler);
   const candidatesByKey = await scheduler.groupItems(storedEvents, ({ draft }) => getMatchKey(draft, rules));
 
-  // All exact matches come first, so that a similar row cannot take the stored event of an identical one.
-  const exactMatches = await scheduler.mapItems(events, ({ draft }) => {
-    const candidates = candidatesByKey.get(getMatchKey(draft, rules));
-    return candidates && claimExactMatch(draft, candidates);
-  });
+  const matches: CollectedMatches = { extensions: new Map(), duplicateRows: [], rejectedRows: [] };
+  const unmatchedEvents = new Set(events);
+  for (const claimMatch of MATCH_PASSES) {
+    await scheduler.mapItems([...unmatchedEvents], (event) => {
+      const candidates = candidatesByKey.get(getMatchKey(event.draft, rules));
+      const match = candidates && claimMatch(event.draft, candidates, rules);
+      if (!match) return;
+      recordMatch(matches, event, match);
+      unmatchedEvents.delete(event);
+    });
+  }
 
-  const matches: EventMatches = { readyEvents: [], extendedEvents: [], duplicateRows: [], rejectedRows: [] };
-  await scheduler.mapItems(events, (event, index) => {
-    const candidates = candidatesByKey.get(getMatchKey(event.draft, rules));
-    const match = exactMatches[index] ?? (candidates && claimPartialMatch(event.draft, candidates, rules));
-    if (match) recordMatch(matches, event, match);
-    else matches.readyEvents.push(event);
-  });
-  return matches;
+  const { extensions, ...rowLists } = matches;
+  return { ...rowLists, readyEvents: [...unmatchedEvents], extendedEvents: [...extensions.values()] };
 }

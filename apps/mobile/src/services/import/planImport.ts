@@ -64,8 +64,8 @@ export async function planImport(
     createRowOutcome(values, resolveVenue(values.venueCells)),
   );
 
-  const rules = { combinesRows: !table.isOwnExport, comparesRoles: options.columnMapping.includes('role') };
-  const outcomes = rules.combinesRows ? await combineOutcomes(rowOutcomes, options, scheduler) : rowOutcomes;
+  const rules = { isOwnExport: table.isOwnExport, comparesRoles: options.columnMapping.includes('role') };
+  const outcomes = table.isOwnExport ? rowOutcomes : await combineOutcomes(rowOutcomes, options, scheduler);
   const events = outcomes
     .filter((outcome) => 'rowNumbers' in outcome)
     .sort((first, second) => (first.rowNumbers[0] ?? 0) - (second.rowNumbers[0] ?? 0));

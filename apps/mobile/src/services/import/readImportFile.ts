@@ -4,6 +4,7 @@ import {
   createRefusal,
   LEADING_ROW_COUNT,
   listDataRows,
+  MAX_CELL_LENGTH,
   MAX_COLUMN_COUNT,
   MAX_ROW_COUNT,
   type ImportTable,
@@ -31,6 +32,7 @@ export async function readImportFile(bytes: Uint8Array): Promise<ReadImportFileR
     // Spreadsheets can pad each row with thousands of empty cells.
     const excessCells = cells.splice(MAX_COLUMN_COUNT);
     if (excessCells.some(Boolean)) return createRefusal('tooManyColumns');
+    if (cells.some((cell) => cell.length > MAX_CELL_LENGTH)) return createRefusal('cellTooLong');
   }
 
   await scheduler.yieldIfDue();

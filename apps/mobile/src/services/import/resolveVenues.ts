@@ -1,14 +1,10 @@
 import { listLiveVenues } from '../../database/import/importRepository';
 import { groupByKey, memoizeByIdentity } from '../../domain/collections';
 import type { ImportTable } from '../../domain/import/table/importTable';
-import {
-  findStoredVenue,
-  getVenueKeys,
-  type StoredVenueIndex,
-} from '../../domain/import/venues/storedVenues';
+import { getSpecificity, registerVenue, type KnownVenues } from '../../domain/import/venues/knownVenues';
+import { getVenueKeys } from '../../domain/import/venues/venueComparison';
 import { locateVenue, type LocatedVenue } from '../../domain/import/venues/venueLocation';
 import { listVenueQueries, type VenueCells } from '../../domain/import/venues/venueQueries';
-import { createSpellingUnifier, createVenueRegistry } from '../../domain/import/venues/venueRegistry';
 import type { VenueDraft } from '../../domain/records';
 import type { PlanContext } from './importContext';
 import type { Scheduler } from './scheduler';
@@ -20,13 +16,13 @@ function getCellsKey({ name, city, region, country, position }: VenueCells): str
   return `${name}\0${city}\0${region}\0${country}\0${position?.lat}\0${position?.lng}`;
 }
 
-/** Adds the venues that `locationCache` lacks, with two gazetteer statements for all of them. */
+/** Returns the distinct venues. Two gazetteer statements look up all that `locationCache` lacks. */
 async function locateVenues(
   { placeSearch }: PlanContext,
   allCells: readonly VenueCells[],
   locationCache: Map<string, LocatedVenue>,
   scheduler: Scheduler,
-): Promise<void> {
+): Promise<LocatedVenue[]> {
   const cellsByKey = new Map<string, VenueCells>();
   await scheduler.mapItems(allCells, (cells) => cellsByKey.set(getCellsKey(cells), cells));
   const uncachedEntries = [...cellsByKey].filter(([cellsKey]) => !locationCache.has(cellsKey));
@@ -44,12 +40,13 @@ async function locateVenues(
   await scheduler.mapItems(requests, ({ cellsKey, cells, queries }) =>
     locationCache.set(cellsKey, locateVenue(cells, queries, matches)),
   );
+  return [...cellsByKey.keys()].flatMap((cellsKey) => locationCache.get(cellsKey) ?? []);
 }
 
-async function loadStoredVenueIndex(
+async function loadKnownVenues(
   { database, placeSearch }: PlanContext,
   scheduler: Scheduler,
-): Promise<StoredVenueIndex> {
+): Promise<KnownVenues> {
   const venues = await listLiveVenues(database);
   return {
     venuesByNameKey: await scheduler.groupItems(venues, (venue) => getVenueKeys(venue).nameKey),
@@ -65,23 +62,19 @@ export async function createVenueResolver(
   allCells: readonly VenueCells[],
   scheduler: Scheduler,
 ): Promise<(cells: VenueCells) => VenueDraft> {
-  const locationCache = getLocationCache(table);
-  await locateVenues(context, allCells, locationCache, scheduler);
-  const storedVenueIndex = await loadStoredVenueIndex(context, scheduler);
-  const registerNewVenue = createVenueRegistry<VenueDraft>([], (venue) => venue);
-  const unifySpelling = createSpellingUnifier();
-  const venuesByCellsKey = new Map<string, VenueDraft>();
+  const locatedVenues = await locateVenues(context, allCells, getLocationCache(table), scheduler);
+  locatedVenues.sort((first, second) => getSpecificity(second) - getSpecificity(first));
+  const knownVenues = await loadKnownVenues(context, scheduler);
+  const venuesByCellsKey = new Map(
+    await scheduler.mapItems(
+      locatedVenues,
+      (located) => [getCellsKey(located.cells), registerVenue(located, knownVenues)] as const,
+    ),
+  );
 
   return (cells) => {
-    const cellsKey = getCellsKey(cells);
-    const located = locationCache.get(cellsKey);
-    if (!located) throw new Error(`allCells has no venue with name=${cells.name}`);
-
-    const venue =
-      venuesByCellsKey.get(cellsKey) ??
-      findStoredVenue(cells, located, storedVenueIndex) ??
-      registerNewVenue(cells.isLiteral ? located.venue : unifySpelling(located.venue));
-    venuesByCellsKey.set(cellsKey, venue);
+    const venue = venuesByCellsKey.get(getCellsKey(cells));
+    if (!venue) throw new Error(`allCells has no venue with name=${cells.name}`);
     return venue;
   };
 }

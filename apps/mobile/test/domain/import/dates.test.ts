@@ -44,6 +44,7 @@ test.each([
   '3 Apr 2019 - 19:00-22:30',
   'Wed Apr 03 2019 20:00:00 GMT+0200',
   '3 Apr 2019 7-10pm',
+  'April 3, 2019 8:00 PM (GMT+2)',
 ])('%s is 3 April 2019', (text) => {
   expect(readDayFirst(text)).toEqual({ date: '2019-04-03', endDate: null });
 });
@@ -81,6 +82,7 @@ test.each([
   '14 Aug - 16 Aug 2019',
   'Aug 14 - Aug 16, 2019',
   '14-16/08/19',
+  'August 14, 2019 → August 16, 2019',
 ])('%s is a range of three days', (text) => {
   expect(readDayFirst(text)).toEqual({ date: '2019-08-14', endDate: '2019-08-16' });
 });

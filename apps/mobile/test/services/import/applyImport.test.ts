@@ -65,6 +65,14 @@ test.each([
   expect(plan.duplicateRows).toEqual([{ rowNumber: 2, eventId: event.id }]);
 });
 
+test('two rows that extend one event both take effect', async () => {
+  await insertTestEvent(context);
+
+  await importLines(context, [HEADER, '2023-06-10,Juno Vale / Okra Sun,,,', buildLine('AM/PM')]);
+
+  expect(await listStoredLineups(context)).toEqual([['Juno Vale', 'Okra Sun', 'AM/PM']]);
+});
+
 test('artists that are logged as separate events are already logged', async () => {
   await insertTestEvent(context, { artistNames: ['Juno Vale'] });
   await insertTestEvent(context, { artistNames: ['Okra Sun'] });

@@ -42,6 +42,8 @@ test.each([
   ['Première partie', 'Juno Vale', 'support'],
   ['Line-up', 'Juno Vale', 'lineup'],
   ['Show', 'Winter Gala', 'title'],
+  ['Festival?', 'Yes', null],
+  ['Headliner?', 'No', null],
   ['Show #', '12', null],
   ['Bands seen', '3', null],
   ['Day', 'Tuesday', null],

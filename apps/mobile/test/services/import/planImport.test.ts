@@ -10,6 +10,8 @@ const ROW = '2019-04-23,Okra Sun,Hall';
 describe('values', () => {
   test.each([
     ['Support', '"AC/DC, 10,000 Lakes / NA"', { artists: ['Okra Sun', 'AC/DC', '10,000 Lakes'] }],
+    ['Support', '"A, and B"', { artists: ['Okra Sun', 'A', 'B'] }],
+    ['Rating', '４', { rating: 4 }],
     ['Support', 'none', { artists: ['Okra Sun'] }],
     ['Line-up', '"Juno Vale, OKRA SUN"', { artists: ['Okra Sun', 'Juno Vale'] }],
     ['Tour', 'N/A', { tourName: null }],
@@ -40,6 +42,12 @@ describe('values', () => {
     [['Date,Artist', '2016,', '22-Oct,Okra Sun'], '2016-10-22'],
   ])('%j has the date %s', async (lines, date) => {
     expect((await previewLines(lines)).events).toMatchObject([{ date }]);
+  });
+
+  test('a row of totals does not change the rating scale', async () => {
+    const { events } = await previewLines([`${HEADER},Rating`, `${ROW},4`, `${ROW},5`, 'Total,,,9']);
+
+    expect(events.map((event) => event.rating)).toEqual([4, 5]);
   });
 
   test('a chosen separator replaces the automatic ones', async () => {

@@ -25,6 +25,7 @@ test.each([
   ['JSON', 'otherFormat', Buffer.from('[\n  {"date": "2019-04-03"}\n]')],
   ['too many bytes', 'tooLarge', Buffer.alloc(MAX_FILE_BYTE_COUNT + 1, 'a')],
   ['one row too many', 'tooManyRows', Buffer.from(HEADER + ROW.repeat(MAX_ROW_COUNT + 1))],
+  ['a very long cell', 'cellTooLong', Buffer.from('"'.repeat(200_000))],
   ['too many columns', 'tooManyColumns', Buffer.from('a,'.repeat(300))],
 ])('a file with %s is refused as %s', async (_, expectedCause, bytes) => {
   expect(await readImportFile(bytes)).toEqual({ status: 'refused', cause: expectedCause });
@@ -70,4 +71,14 @@ test('row numbers count empty rows but not line breaks in a cell', async () => {
 
 test('rows that were sorted above the header are kept', async () => {
   expect(await readRows(ROW + ROW + HEADER)).toHaveLength(2);
+});
+
+test('a ditto mark repeats the cell above', async () => {
+  const rows = await readRows(`${HEADER}${ROW}"""",Juno Vale,〃\n"""",AM/PM,〃`);
+
+  expect(rows[2].cells).toEqual(['2019-04-03', 'AM/PM', 'Hall, East']);
+});
+
+test('an event whose cells resemble headers is not a header', async () => {
+  expect(await readRows('1997,The Band,Arena')).toHaveLength(1);
 });

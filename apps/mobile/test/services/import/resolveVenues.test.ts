@@ -26,6 +26,9 @@ test.each([
   ['Hall;Londres;;Royaume-Uni', 'London', -0.1],
   ['Hall;London, ON', 'London', -81.2],
   ['Hall;Portland', 'Portland', -122.7],
+  ['Hall;portland maine', 'Portland', -70.3],
+  ['Hall;50667 Köln', 'Köln', 7],
+  ['Hall;NYC', 'New York City', -74],
   ['Hall;Portland ME', 'Portland', -70.3],
   ['Hall;Portland;Maine;USA', 'Portland', -70.3],
   ['Hall;Berlin, DE', 'Berlin', 13.4],
@@ -57,6 +60,9 @@ test.each([
   ['Hall;Springfield;;USA', { city: 'Springfield', countryCode: 'US' }],
   ['Hall;Cambridge', { city: 'Cambridge', countryCode: null }],
   ['Hall;Muc', { city: 'Muc' }],
+  ['Hall;Stateline;;USA', { city: 'Stateline' }],
+  ['Hall;Park City;;USA', { city: 'Park City' }],
+  ['Hall;Valence', { city: 'Valence' }],
   ['Hall;Paris;;Germany', { city: 'Paris', countryCode: 'DE' }],
   ['Hall;Hamburg, IA', { city: 'Hamburg, IA', countryCode: 'US' }],
   ['Hall;Newport, Shropshire', { city: 'Newport, Shropshire', countryCode: null }],
@@ -106,6 +112,7 @@ test.each([
 
 test.each([
   ['Harbour Hall;Bremen', {}],
+  ['Harbour Hall;;;;53.7;9.98', {}],
   ['Harbour Hall;Hamburg;;USA', {}],
   ['Hall;Portland, OR', PORTLAND_MAINE],
   ['Hall;Portland, ND', PORTLAND_MAINE],
@@ -114,4 +121,10 @@ test.each([
   await insertTestEvent(context, { venue: buildVenueFields(overrides) });
 
   expect((await resolveVenue(cells)).id).toBeUndefined();
+});
+
+test("a row without a city means the file's only venue of that name", async () => {
+  const plan = await planLines(context, ['Date,Artist,Venue,City', '2018,A,Hall,', '2019,B,Hall,Leeds']);
+
+  expect(plan.readyEvents[0].draft.venue).toBe(plan.readyEvents[1].draft.venue);
 });

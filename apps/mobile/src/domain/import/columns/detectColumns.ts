@@ -1,7 +1,7 @@
 import { isDateText } from '../dates/dateParsing';
 import { hasArtistColumn, type ColumnField, type ColumnMapping } from '../importOptions';
 import { getMatchRatio } from '../lookups';
-import { parseRole } from '../rows/keywords';
+import { parseAnswer, parseRole } from '../rows/keywords';
 import { isRatingText } from '../rows/ratings';
 import { findCountryCode } from '../venues/countryNames';
 import { getHeaderMeaning } from './headerNames';
@@ -42,6 +42,10 @@ function getFieldFromHeader(column: TableColumn): ColumnField | null {
   if (isCounter && NAME_FIELDS.includes(meaning)) return null;
   if (meaning === 'setlist' && isMostly(column, (text) => isInteger(text) || /^https?:/.test(text)))
     return null;
+  // "Festival?" and "Headliner?" can hold yes or no, whereas one band is called Yes.
+  const answers = new Set(column.examples.map(parseAnswer));
+  const isYesNoColumn = !answers.has(undefined) && (answers.has('no') || meaning === 'title');
+  if (isYesNoColumn && meaning !== 'cancelled' && meaning !== 'country' && meaning !== 'rating') return null;
   // "Day" can also hold weekdays or whole dates.
   if (meaning === 'day' && !isMostly(column, (text) => /^\d{1,2}\D*$/.test(text))) return null;
   // In German, French and Spanish, "Note" or "Nota" can be a grade.

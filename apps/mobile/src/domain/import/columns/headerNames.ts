@@ -16,7 +16,8 @@ const MEANINGS_BY_HEADER = indexWordLists<HeaderMeaning>({
   month: 'month monat mois mes',
   day: 'day tag jour dia',
   artist: `artist artists band bands act acts headliner headliners headline headlineact headliningact performer
-    performers group who kunstler kuenstler kunstlerin interpret interpreten gruppe hauptact hauptband wer
+    coheadliner performers group who whoisaw
+    kunstler kuenstler kunstlerin interpret interpreten gruppe hauptact hauptband wer
     artiste artistes groupe groupes tetedaffiche qui artista artistas banda bandas grupo grupos cabezacartel quien`,
   support: `support supports supportact supportacts supportband supportbands supportartist supportartists
     supporting supportingact supportingacts supportingartist supportingartists supportingband supportingbands
@@ -36,7 +37,8 @@ const MEANINGS_BY_HEADER = indexWordLists<HeaderMeaning>({
   title: 'title event festival titel veranstaltung titre evenement titulo evento',
   tourName: 'tour tourname tournee gira',
   role: 'role rolle rol',
-  note: `note notes comment comments remarks memo memories review description notiz notizen bemerkung bemerkungen
+  note: `note notes comment comments remarks memo memories thoughts review description
+    notiz notizen bemerkung bemerkungen
     anmerkung anmerkungen kommentar kommentare remarque remarques commentaire commentaires nota notas
     comentario comentarios observaciones`,
   rating: 'rating stars score bewertung sterne evaluation etoiles valoracion puntuacion estrellas',

@@ -14,7 +14,7 @@ export type ParsedDate = Record<DateOrder, StatedPeriod | null>;
 const MAX_DATE_LENGTH = 80;
 const MAX_DAY = 31;
 const SPREADSHEET_EPOCH = '1899-12-30';
-const RANGE_SEPARATORS = /[-–—&+]|\s(?:to|until|bis|au|al)\s/gi;
+const RANGE_SEPARATORS = /[-–—→&+]|\s(?:to|until|bis|au|al)\s/gi;
 const UNPARSED_DATE: ParsedDate = { dmy: null, mdy: null, ymd: null };
 const PART_NAMES = { y: 'year', m: 'month', d: 'day' } as const;
 
@@ -109,7 +109,7 @@ export function parseDateText(text: string): ParsedDate {
 
 /** True for a date that is recognisable without a header, unlike a number such as 12.5, 1997 or 43000. */
 export function isDateText(text: string): boolean {
-  if (/^\s*\d*[.,/]?\d*\s*$/.test(text)) return false;
+  if (/^\d*([.,/]\d*)?$/.test(text.trim())) return false;
   const { year, month, day } = parseDateText(text).dmy?.start ?? {};
   const hasMonthName = /[a-zé]{3}/i.test(text);
   const partCount = [year, month, day].filter((part) => part !== undefined).length;

@@ -34,7 +34,7 @@ const IGNORED_WORDS = new Set(
 
 const CLOCK_TIME = String.raw`\d{1,2}:\d\d(:\d\d([.,]\d+)?)?(\s*([ap]\.?m\b\.?|uhr|h\b))?`;
 const HOUR_TIME = String.raw`\d{1,2}(\.\d\d)?(-\d{1,2})?\s*([ap]\.?m\b\.?|uhr|h(\d\d)?\b)`;
-const TIME_ZONE = String.raw`\s*(z\b|utc|gmt|mes?z|[a-z]{1,2}[sde]t\b)?\s*([+-]\d\d(:?\d\d)?\b)?`;
+const TIME_ZONE = String.raw`\s*\(?(z\b|utc|gmt|mes?z|[a-z]{1,2}[sde]t\b)?\s*([+-]\d\d?(:?\d\d)?\b)?`;
 const TIME_PATTERN = new RegExp(`(^|[\\st,@(-])(${CLOCK_TIME}|${HOUR_TIME})${TIME_ZONE}`, 'gi');
 
 /** The date counts as written, whatever time zone follows it. */

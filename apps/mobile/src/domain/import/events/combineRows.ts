@@ -3,7 +3,7 @@ import type { EventDraft, VenueDraft } from '../../records';
 import { getNameKey } from '../../text';
 import type { ImportedEvent, RejectedRow, RejectionReason } from '../importPlan';
 import type { RowValues } from '../rows/readRow';
-import { getVenueKeys, isNamedVenue } from '../venues/storedVenues';
+import { getVenueKeys, isNamedVenue } from '../venues/venueComparison';
 import { findLimitViolation } from './draftLimits';
 import { mergeDrafts } from './mergeDrafts';
 

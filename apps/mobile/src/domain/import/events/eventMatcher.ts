@@ -2,7 +2,7 @@ import { getDatePrecision } from '../../dates';
 import type { EventDraft, EventId, EventSummary, VenueFields } from '../../records';
 import { getNameKey } from '../../text';
 import type { MatchRules } from '../importPlan';
-import { areInDistantCities, getVenueKeys, isNamedVenue } from '../venues/storedVenues';
+import { areInDistantCities, getVenueKeys, isNamedVenue } from '../venues/venueComparison';
 import { getCombinationKey, isCombinable } from './combineRows';
 
 export interface StoredEvent {
@@ -24,14 +24,24 @@ export function createStoredEvent(event: EventSummary): StoredEvent {
   return { draft: { ...event, artistNames }, artistKeys, unmatchedArtistKeys: new Set(artistKeys) };
 }
 
+/** Makes later rows match the extended event. The added artists are already accounted for. */
+export function extendStoredEvent(storedEvent: StoredEvent, extendedDraft: EventDraft): void {
+  storedEvent.draft = { ...extendedDraft, id: storedEvent.draft.id };
+  storedEvent.artistKeys = extendedDraft.artistNames.map(getNameKey);
+}
+
 /** Only events with equal keys can match. A partial date also requires the same venue name. */
 export function getMatchKey({ date, venue, role }: EventDraft, rules: MatchRules): string {
   const nameKey = getDatePrecision(date) === 'day' ? '' : getVenueKeys(venue).nameKey;
   return `${date}\n${rules.comparesRoles ? role : ''}\n${nameKey}`;
 }
 
-function isSameVenue(first: VenueFields, second: VenueFields): boolean {
-  return getVenueKeys(first).venueKey === getVenueKeys(second).venueKey;
+/** The export has no region column, so its rows cannot tell two Portlands apart. */
+function isSameVenue(first: VenueFields, second: VenueFields, rules: MatchRules): boolean {
+  return (
+    getVenueKeys(first).venueKey === getVenueKeys(second).venueKey &&
+    (rules.isOwnExport || !areInDistantCities(first, second))
+  );
 }
 
 /** True if the venues differ only in what one of them leaves out. */
@@ -46,28 +56,30 @@ function areCompatibleVenues(first: VenueFields, second: VenueFields): boolean {
 }
 
 /** Finds and marks an event with the same venue and artists. `candidates` share the draft's match key. */
-export function claimExactMatch(draft: EventDraft, candidates: readonly StoredEvent[]): EventMatch | null {
+function claimExactMatch(
+  draft: EventDraft,
+  candidates: readonly StoredEvent[],
+  rules: MatchRules,
+): EventMatch | null {
   const artistKeys = draft.artistNames.map(getNameKey);
   const storedEvent = candidates.find(
     (candidate) =>
       candidate.artistKeys.length === artistKeys.length &&
       artistKeys.every((key) => candidate.unmatchedArtistKeys.has(key)) &&
-      isSameVenue(candidate.draft.venue, draft.venue),
+      isSameVenue(candidate.draft.venue, draft.venue, rules),
   );
   storedEvent?.unmatchedArtistKeys.clear();
   return storedEvent ? { storedEvent, addedArtistNames: [] } : null;
 }
 
 /** Finds and marks an event that shares an artist with `draft`, or that a row like it would combine with. */
-export function claimPartialMatch(
+function claimPartialMatch(
   draft: EventDraft,
-  candidates: readonly StoredEvent[],
+  eventsAtVenue: readonly StoredEvent[],
   rules: MatchRules,
 ): EventMatch | null {
   const artistKeys = draft.artistNames.map(getNameKey);
-  const eventsAtVenue = candidates.filter((candidate) =>
-    areCompatibleVenues(candidate.draft.venue, draft.venue),
-  );
+
   const isFullDate = getDatePrecision(draft.date) === 'day';
 
   function sharesArtists(candidate: StoredEvent): boolean {
@@ -81,7 +93,7 @@ export function claimPartialMatch(
 
   function canCombine(candidate: StoredEvent): boolean {
     return (
-      rules.combinesRows &&
+      !rules.isOwnExport &&
       isCombinable(draft) &&
       getCombinationKey(candidate.draft) === getCombinationKey(draft) &&
       !eventsAtVenue.some((event) => artistKeys.some((key) => event.artistKeys.includes(key)))
@@ -101,3 +113,19 @@ export function claimPartialMatch(
     addedArtistNames: draft.artistNames.filter((name) => !loggedKeys.has(getNameKey(name))),
   };
 }
+
+/**
+ * In descending order of certainty. Each pass runs over the whole file before the next, so that a similar
+ * row cannot take the stored event of an identical one.
+ */
+export const MATCH_PASSES: readonly (typeof claimExactMatch)[] = [
+  claimExactMatch,
+  (draft, candidates, rules) => {
+    const eventsAtVenue = candidates.filter((stored) => isSameVenue(stored.draft.venue, draft.venue, rules));
+    return claimPartialMatch(draft, eventsAtVenue, rules);
+  },
+  (draft, candidates, rules) => {
+    const eventsAtVenue = candidates.filter((stored) => areCompatibleVenues(stored.draft.venue, draft.venue));
+    return claimPartialMatch(draft, eventsAtVenue, rules);
+  },
+];

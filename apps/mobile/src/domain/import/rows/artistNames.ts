@@ -15,7 +15,7 @@ const SEPARATOR_PATTERNS: Record<ArtistSeparator, RegExp | null> = {
   none: null,
 };
 /** A comma before three digits is part of a number, as in "10,000 Maniacs". */
-const LIST_PATTERN = /\s\/\s|,(?!\d{3}\b)|[;\n]/;
+const LIST_PATTERN = /\s\/\s|,(?!\d{3}\b)(?: and )?|[;\n]/;
 const NO_SUPPORT_PATTERN = /^(none|no support|no opener|unknown|\?+|tb[acd]|keine?|aucune?|ninguno)$/i;
 
 function splitCells(cells: readonly string[], pattern: RegExp | null): string[] {

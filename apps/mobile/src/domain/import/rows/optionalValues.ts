@@ -37,7 +37,7 @@ export function readOptionalValues(
   ): Value | null {
     const text = getCell(row, field);
     if (text === '') return null;
-    const value = parseText(text) ?? null;
+    const value = parseText(text.normalize('NFKC')) ?? null;
     if (value === null) lossyFields.push(field);
     return value;
   }

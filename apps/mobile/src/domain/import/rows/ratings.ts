@@ -5,8 +5,8 @@ const SCALES = [5, 10, 100];
 /** An occasional 6 out of 5 does not change a column's scale. */
 const MIN_SCALE_COVERAGE = 0.9;
 const NUMBER_PATTERN =
-  /^(\d{1,3}(?:[.,]\d+)?)\s*(?:(?:\/|out of|of|von|sur|de)\s*(\d+))?\s*(?:stars?|sterne?|[★⭐*])?$/i;
-const STARS_PATTERN = /^(?:[★⭐*]\ufe0f?\s*)+☆*$/;
+  /^(\d{1,3}(?:[.,]\d+)?)\s?(?:(?:\/|out of|of|von|sur|de)\s?(\d+))?\s?(?:stars?|sterne?|[★⭐*])?$/i;
+const STARS_PATTERN = /^(?:[★⭐*]\ufe0f?\s?)+☆*$/;
 
 function parseScore(text: string): { score: number; scale?: number } | null {
   if (STARS_PATTERN.test(text)) return { score: text.replace(/[^★⭐*]/g, '').length };

@@ -44,8 +44,6 @@ export function createRowContext(table: ImportTable, options: ImportOptions, tod
   const hasCountryCodes = indexesByField
     .get('country')
     ?.some((index) => listExamples(rows, index).every((text) => text.length === 2));
-  const ratingCells =
-    indexesByField.get('rating')?.flatMap((index) => rows.map((row) => row.cells[index] ?? '')) ?? [];
 
   function hasValue(cell: string, field: ColumnField): boolean {
     if (cell === 'NA' && field === 'country' && hasCountryCodes) return true;
@@ -57,6 +55,21 @@ export function createRowContext(table: ImportTable, options: ImportOptions, tod
     return cells?.filter((cell) => hasValue(cell, field)) ?? NO_CELLS;
   }
 
+  function getCell(row: TableRow, field: ColumnField): string {
+    const index = indexesByField.get(field)?.find((index) => hasValue(row.cells[index] ?? '', field));
+    return index === undefined ? '' : (row.cells[index] ?? '');
+  }
+
+  /** A row of totals has neither an artist nor a venue. */
+  function listRatingCells(): string[] {
+    if (!indexesByField.has('rating')) return [];
+    return rows
+      .filter((row) => getCell(row, 'rating') !== '')
+      .slice(0, RATING_SAMPLE_SIZE)
+      .filter((row) => getCell(row, 'artist') !== '' || getCell(row, 'venue') !== '')
+      .map((row) => getCell(row, 'rating'));
+  }
+
   return {
     rows,
     options,
@@ -65,10 +78,10 @@ export function createRowContext(table: ImportTable, options: ImportOptions, tod
     columnNames,
     maxCellCount: hasHeader ? table.headerRow.cells.length : table.columnCount,
     defaultArtistNames: hasArtistColumn(columnMapping) ? [] : [options.artistName],
-    ratingScale: inferRatingScale(ratingCells.filter(Boolean).slice(0, RATING_SAMPLE_SIZE)),
+    ratingScale: inferRatingScale(listRatingCells()),
     parseDate: getDateParser(table),
     listCells,
-    getCell: (row, field) => listCells(row, field)[0] ?? '',
+    getCell,
     getColumnName: (field) => columnNames[columnMapping.indexOf(field)] ?? '',
   };
 }

@@ -2,6 +2,7 @@ export const MAX_FILE_SIZE_MB = 10;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 1024 * 1024;
 export const MAX_ROW_COUNT = 50_000;
 export const MAX_COLUMN_COUNT = 250;
+export const MAX_CELL_LENGTH = 50_000;
 /** The number of leading rows that are searched for the header and the delimiter. */
 export const LEADING_ROW_COUNT = 30;
 
@@ -13,7 +14,8 @@ export type RefusalCause =
   | 'otherFormat'
   | 'tooLarge'
   | 'tooManyRows'
-  | 'tooManyColumns';
+  | 'tooManyColumns'
+  | 'cellTooLong';
 
 export interface Refusal {
   status: 'refused';
@@ -45,5 +47,5 @@ export function createRefusal(cause: RefusalCause): Refusal {
 }
 
 export function listDataRows(table: ImportTable, hasHeader: boolean): TableRow[] {
-  return hasHeader ? table.rows.filter((row) => row !== table.headerRow) : table.rows;
+  return hasHeader ? table.rows.filter((row) => row.rowNumber !== table.headerRow.rowNumber) : table.rows;
 }

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { groupByKey } from '../../collections';
 import { countKnownHeaders } from '../columns/headerNames';
-import { LEADING_ROW_COUNT, type TableRow } from './importTable';
+import { LEADING_ROW_COUNT, MAX_CELL_LENGTH, type TableRow } from './importTable';
 
 /** In order of preference: commas are the likeliest to occur inside text. */
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -16,7 +16,7 @@ const CONTENT_PATTERN = /[^\s,;|\-=_*`~:]/;
  * `"Weird Al" Yankovic`, which would otherwise absorb the rows up to the next quote.
  */
 function normalizeQuotes(text: string, delimiter: string): string {
-  const quotedField = `("[^"]*(?:""[^"]*)*") *(?=[${delimiter}\\n]|$)`;
+  const quotedField = `("[^"]*(?:""[^"]*){0,${MAX_CELL_LENGTH}}") *(?=[${delimiter}\\n]|$)`;
   const malformedField = `("[^${delimiter}\\n]*)`;
   const pattern = new RegExp(`(^|[${delimiter}\\n]) *(?:${quotedField}|${malformedField})`, 'g');
   return text.replace(

@@ -1,6 +1,7 @@
 import { EXPORT_HEADERS } from '../../csv/eventCsv';
 import { countKnownHeaders } from '../columns/headerNames';
 import { isDateText } from '../dates/dateParsing';
+import { expandDittoMarks } from './cells';
 import { LEADING_ROW_COUNT, type ImportTable, type TableRow } from './importTable';
 
 const YEAR_HEADING_PATTERN = /^[\s\-=*#]*((?:19|20)\d\d)[\s\-=*#:]*$/;
@@ -24,7 +25,9 @@ function isEventRow(row: TableRow, tableWidth: number): boolean {
 export function locateHeader(rows: readonly TableRow[]): HeaderLocation {
   const leadingRows = rows.slice(0, LEADING_ROW_COUNT);
   const headerCounts = leadingRows.map((row) =>
-    row.cells.some(isDateText) ? 0 : countKnownHeaders(row.cells),
+    row.cells.some((cell) => isDateText(cell) || YEAR_HEADING_PATTERN.test(cell))
+      ? 0
+      : countKnownHeaders(row.cells),
   );
   const maxHeaderCount = Math.max(...headerCounts);
   const cellCounts = leadingRows.map(countFilledCells);
@@ -80,10 +83,12 @@ export function buildTable(
   for (const [index, row] of cleanRows.entries()) {
     const headingYear = headerRow.cells.length > 1 ? parseYearHeading(row) : undefined;
     sectionYear = headingYear ?? sectionYear;
-    row.sectionYear = sectionYear;
     const isTitle =
       headingYear !== undefined || (index < headerIndex && !isEventRow(row, countFilledCells(headerRow)));
-    if (row === headerRow || !(isTitle || isRepeatedHeader(row))) rows.push(row);
+    if (row !== headerRow && (isTitle || isRepeatedHeader(row))) continue;
+
+    const cells = isOwnExport ? row.cells : expandDittoMarks(row.cells, rows.at(-1)?.cells ?? []);
+    rows.push({ rowNumber: row.rowNumber, cells, sectionYear });
   }
   return { headerRow, isHeaderDetected, rows, columnCount: countColumns(rows), isOwnExport };
 }

@@ -19,11 +19,15 @@ export interface GazetteerMatches {
   venuesByKey: PlacesByKey<Place>;
 }
 
-/** What the file and the gazetteer say about a venue, regardless of the user's own venues. */
-export interface LocatedVenue {
+interface QueryResult {
   venue: VenueFields;
   query: VenueQuery;
   city: City | null;
+}
+
+/** What the file and the gazetteer say about a venue, regardless of the user's own venues. */
+export interface LocatedVenue extends QueryResult {
+  cells: VenueCells;
 }
 
 function isInCity(place: Place, city: City): boolean {
@@ -36,7 +40,7 @@ function locateQuery(
   query: VenueQuery,
   position: Coordinates | null,
   { citiesByKey, venuesByKey }: GazetteerMatches,
-): LocatedVenue | null {
+): QueryResult | null {
   const isNearPosition = (place: Place): boolean =>
     !position || getDistanceKm(place, position) <= MAX_CITY_RADIUS_KM;
   const namesakes = citiesByKey.get(query.cityKey) ?? [];
@@ -60,7 +64,7 @@ function locateQuery(
 }
 
 /** The city keeps its region, which is then all that tells it from its namesakes. */
-function createUnlocatedVenue(query: VenueQuery): LocatedVenue {
+function createUnlocatedVenue(query: VenueQuery): QueryResult {
   const regions = query.qualifiers.filter((qualifier) => !isCountryQualifier(qualifier));
   const city = [query.city, ...regions.map((region) => region.text)].filter(Boolean).join(', ') || null;
   const countryCode = inferCountryCode(query.qualifiers);
@@ -73,17 +77,18 @@ function removeMissingCountry(query: VenueQuery, { citiesByKey }: GazetteerMatch
   return { ...query, qualifiers: query.qualifiers.filter((qualifier) => qualifier.text !== 'NA') };
 }
 
-function restoreLiteralText({ venue, query }: LocatedVenue): VenueFields {
+function restoreLiteralText({ venue, query }: QueryResult): VenueFields {
   const { name, city, countryCode } = createUnlocatedVenue(query).venue;
   return { ...venue, name, city, countryCode };
 }
 
 /** Takes the file's position, else a gazetteer venue in the city, else the city's position, else none. */
 export function locateVenue(
-  { position, isLiteral }: VenueCells,
+  cells: VenueCells,
   { candidates, fallback }: VenueQueries,
   matches: GazetteerMatches,
 ): LocatedVenue {
+  const { position, isLiteral } = cells;
   const prepareQuery = (query: VenueQuery): VenueQuery =>
     isLiteral ? query : removeMissingCountry(query, matches);
   const located =
@@ -93,6 +98,6 @@ export function locateVenue(
 
   const isCityCenter =
     position && located.city && getDistanceKm(position, located.city) <= SAME_POSITION_RADIUS_KM;
-  if (!position || isCityCenter) return { ...located, venue };
-  return { ...located, venue: { ...venue, ...position, locationPrecision: 'exact' } };
+  if (!position || isCityCenter) return { ...located, cells, venue };
+  return { ...located, cells, venue: { ...venue, ...position, locationPrecision: 'exact' } };
 }

@@ -80,6 +80,17 @@ function listAddressQueries(address: string, columnQualifiers: Qualifier[]): Ven
   return { candidates, fallback: fallback ?? createQuery(address, '', columnQualifiers) };
 }
 
+/** Further readings of a city without commas, such as "50667 Köln" or "Austin Texas". */
+function listShortenedQueries({ name, city, qualifiers }: VenueQuery): VenueQuery[] {
+  const cityAfterPostalCode = /^\d{4,5} (.+)/.exec(city)?.[1];
+  if (cityAfterPostalCode) return [createQuery(name, cityAfterPostalCode, qualifiers)];
+
+  const spaceIndex = city.lastIndexOf(' ');
+  const suffix = spaceIndex > 0 && parseQualifier(city.slice(spaceIndex + 1));
+  if (!suffix || !isKnownQualifier(suffix)) return [];
+  return [createQuery(name, city.slice(0, spaceIndex), [suffix, ...qualifiers])];
+}
+
 export function listVenueQueries(cells: VenueCells): VenueQueries {
   const readName = (cell: string): string =>
     !cells.isLiteral && UNKNOWN_NAME_PATTERN.test(cell) ? '' : normalizeLine(cell);
@@ -93,5 +104,6 @@ export function listVenueQueries(cells: VenueCells): VenueQueries {
 
   const { city, qualifiers } = cells.isLiteral ? { city: cityText, qualifiers: [] } : parseCityText(cityText);
   const query = createQuery(name, city, [...qualifiers, ...columnQualifiers]);
-  return { candidates: city === '' ? [] : [query], fallback: query };
+  if (city === '') return { candidates: [], fallback: query };
+  return { candidates: [query, ...(cells.isLiteral ? [] : listShortenedQueries(query))], fallback: query };
 }
