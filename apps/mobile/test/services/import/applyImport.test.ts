@@ -68,7 +68,7 @@ test.each([
 test('two rows that extend one event both take effect', async () => {
   await insertTestEvent(context);
 
-  await importLines(context, [HEADER, '2023-06-10,Juno Vale / Okra Sun,,,', buildLine('AM/PM')]);
+  await importLines(context, [HEADER, buildLine('Okra Sun'), '2023-06-10,Juno Vale / AM/PM,,,']);
 
   expect(await listStoredLineups(context)).toEqual([['Juno Vale', 'Okra Sun', 'AM/PM']]);
 });

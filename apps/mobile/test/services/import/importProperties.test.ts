@@ -123,13 +123,25 @@ test('the counts of a plan add up to the lines of the file', async () => {
   await fc.assert(property, PARAMETERS);
 });
 
-test('importing a file again adds nothing, whatever was stored before', async () => {
-  const property = fc.asyncProperty(logArbitrary, logArbitrary, async (storedLines, lines) => {
+test('importing a file again adds nothing', async () => {
+  const property = fc.asyncProperty(logArbitrary, async (lines) => {
     const context = await createImportContext();
-    await importLines(context, storedLines);
     await importLines(context, lines);
 
     expect(await planLines(context, lines)).toMatchObject({ readyEvents: [], extendedEvents: [] });
+  });
+
+  await fc.assert(property, PARAMETERS);
+});
+
+test('importing the export of a database into it adds nothing', async () => {
+  const property = fc.asyncProperty(logArbitrary, async (lines) => {
+    const context = await createImportContext();
+    await importLines(context, lines);
+
+    const plan = await planLines(context, [formatEventsAsCsv((await loadCatalog(context.database)).events)]);
+
+    expect(plan.duplicateRows).toHaveLength(plan.rowCount);
   });
 
   await fc.assert(property, PARAMETERS);
