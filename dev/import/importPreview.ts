@@ -1,11 +1,11 @@
 import { describeRefusal, describeRejection } from '../../apps/mobile/src/domain/import/importMessages';
 import type { ImportOptions } from '../../apps/mobile/src/domain/import/importOptions';
 import type { ImportedEvent, ImportPlan } from '../../apps/mobile/src/domain/import/importPlan';
+import type { ImportTable } from '../../apps/mobile/src/domain/import/table/importTable';
 import { detectImportOptions } from '../../apps/mobile/src/services/import/detectImportOptions';
 import type { PlanContext } from '../../apps/mobile/src/services/import/importContext';
 import { planImport } from '../../apps/mobile/src/services/import/planImport';
 import { readImportFile } from '../../apps/mobile/src/services/import/readImportFile';
-import type { ImportTable } from '../../apps/mobile/src/domain/import/table/importTable';
 
 /** Throws the message that the app shows if the file is refused. */
 export async function readTableOrThrow(bytes: Uint8Array): Promise<ImportTable> {

@@ -1,7 +1,7 @@
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { MAX_NAME_LENGTH } from '@concert-history/protocol/limits';
 import SqliteDatabase from 'better-sqlite3';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import {
   GAZETTEER_DDL,
   PLACE_KINDS,

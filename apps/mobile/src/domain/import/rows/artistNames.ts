@@ -1,7 +1,7 @@
 import type { ArtistSeparator } from '../importOptions';
 import { isPlaceholder } from '../table/cells';
-import type { RowContext } from './rowContext';
 import type { TableRow } from '../table/importTable';
+import type { RowContext } from './rowContext';
 
 const SLASH_PATTERN = /\s\/\s/;
 const SEPARATOR_PATTERNS: Record<ArtistSeparator, RegExp | null> = {
