@@ -124,3 +124,12 @@ test('long names', async ({ app, captureScreen }) => {
   await app.pressButton('Edit');
   await captureScreen('long-editor');
 });
+
+for (const database of ['slow', 'unreadable', 'unopenable']) {
+  test(`${database} database`, async ({ app, page, captureScreen }) => {
+    await page.goto(`/?database=${database}`);
+    if (database === 'unopenable') await app.getButton('Try again').waitFor();
+    else await app.pressButton('Continue without account');
+    await captureScreen(`database-${database}`);
+  });
+}

@@ -1,5 +1,4 @@
 import { createHttpAccountApi } from '../../../apps/mobile/src/adapters/account/httpAccountApi';
-import { openExpoSqlConnection } from '../../../apps/mobile/src/adapters/storage/expoSqlConnection';
 import { createHttpSyncApi } from '../../../apps/mobile/src/adapters/sync/httpSyncApi';
 import type { Dependencies } from '../../../apps/mobile/src/ports/dependencies';
 import { createFakeAppleAuthentication } from '../../server/fakeAppleAuthentication';
@@ -13,6 +12,7 @@ import { createBrowserPhotoFileStore } from './browserPhotoFileStore';
 import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { createBrowserSharing } from './browserSharing';
 import { createBrowserStorage } from './browserStorage';
+import { openPreviewConnection } from './previewConnection';
 import { createPreviewPlaceSearch } from './previewPlaceSearch';
 
 /** Resolves to false if another tab holds the lock. This tab holds it until it closes. */
@@ -46,7 +46,7 @@ export async function preparePreview(
     clock: { getNow: () => new Date() },
     generateId: () => crypto.randomUUID(),
     locale: navigator.language,
-    openSqlConnection: (fileName: string) => openExpoSqlConnection(`${namespace}-${fileName}`),
+    openSqlConnection: (fileName: string) => openPreviewConnection(namespace, fileName, parameters.database),
     secureStorage: createBrowserStorage(`${namespace}/secure`),
     preferenceStorage: createBrowserStorage(`${namespace}/preferences`),
     photoFileStore: await createBrowserPhotoFileStore(namespace),
@@ -65,5 +65,7 @@ export async function preparePreview(
 
   // End-to-end tests and the browser console inspect the fakes through this global.
   Object.assign(globalThis, { fakeDevice });
+  // The screen benchmark measures the launch from this mark.
+  performance.mark('appStart');
   return dependencies;
 }

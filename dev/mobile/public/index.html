@@ -42,6 +42,10 @@
         visibility: hidden;
         opacity: 0;
       }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(> [role='switch']) > div:nth-child(2) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>

@@ -18,7 +18,7 @@ async function openRecentlyDeleted({ elapsedDayCount }) {
 }
 
 test('a deleted event shows its remaining days', async () => {
-  await openRecentlyDeleted({ elapsedDayCount: 10 });
+  await openRecentlyDeleted({ elapsedDayCount: 10.5 });
 
   expect(screen.getByText(/20 days left/)).toBeOnTheScreen();
 });
