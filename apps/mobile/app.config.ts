@@ -54,11 +54,16 @@ const config: ExpoConfig = {
     },
     // Without it, Android 12 and later deliver about 5 motion samples per second, too few for AR.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    // Libraries merge these into the manifest for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.ACTIVITY_RECOGNITION',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.WAKE_LOCK',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [
