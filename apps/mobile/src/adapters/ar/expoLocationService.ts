@@ -2,7 +2,13 @@ import * as Location from 'expo-location';
 import type { LocationService } from '../../ports/map/arDevices';
 import { createExpoPermission } from '../system/expoPermission';
 
-const WATCH_OPTIONS = { accuracy: Location.Accuracy.High, timeInterval: 1000, distanceInterval: 0 };
+const WATCH_OPTIONS = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 1000,
+  distanceInterval: 0,
+  // Android's accuracy dialog pauses the app. Declining it would restart the watch, which would show it again.
+  mayShowUserSettingsDialog: false,
+};
 
 export function createExpoLocationService(): LocationService {
   return {

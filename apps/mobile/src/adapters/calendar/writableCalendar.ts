@@ -17,7 +17,7 @@ function createLocalAndroidCalendar(): Promise<string> {
   });
 }
 
-/** Prefers the user's default calendar. An Android phone without any gets a local one. */
+/** Prefers the user's default calendar. An Android phone without any gets a local one, and only one. */
 export async function findWritableCalendarId(): Promise<string | null> {
   // Without the entity type, iOS also demands the reminders permission.
   const calendars = await ExpoCalendar.getCalendarsAsync(ExpoCalendar.EntityTypes.EVENT);
@@ -30,6 +30,9 @@ export async function findWritableCalendarId(): Promise<string | null> {
     );
   }
   const visibleCalendars = writableCalendars.filter((calendar) => calendar.isVisible);
-  const calendar = visibleCalendars.find(({ isPrimary }) => isPrimary) ?? visibleCalendars[0];
+  const calendar =
+    visibleCalendars.find(({ isPrimary }) => isPrimary) ??
+    visibleCalendars[0] ??
+    writableCalendars.find(({ name }) => name === LOCAL_CALENDAR_NAME);
   return calendar?.id ?? createLocalAndroidCalendar();
 }

@@ -1,8 +1,8 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import type { MapMarker, MapViewProps } from '../../ports/map/maps';
-import { createLatLng, createRegion, createViewport } from './regions';
+import { createAppleRegion, createGoogleCamera, createLatLng, createViewport } from './regions';
 
 const ANIMATION_DURATION_MS = 350;
 /** Android redraws a marker's bitmap continuously while it tracks view changes, so tracking ends after this time. */
@@ -38,6 +38,7 @@ function NativeMarker({
   );
 }
 
+/** Follows the system's color scheme. Android ignores that scheme if `liteMode` is present, even as false. */
 export function NativeMapView({
   ref,
   size,
@@ -50,20 +51,25 @@ export function NativeMapView({
 }: MapViewProps): ReactNode {
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
-  const colorScheme = useColorScheme();
+  const initialViewportProps =
+    Platform.OS === 'ios'
+      ? { initialRegion: createAppleRegion(initialViewport, size) }
+      : { initialCamera: createGoogleCamera(initialViewport) };
 
   useImperativeHandle(ref, () => ({
-    animateToViewport: (viewport) =>
-      mapRef.current?.animateToRegion(createRegion(viewport, size), ANIMATION_DURATION_MS),
+    animateToViewport(viewport) {
+      const map = mapRef.current;
+      if (Platform.OS === 'ios')
+        map?.animateToRegion(createAppleRegion(viewport, size), ANIMATION_DURATION_MS);
+      else map?.animateCamera(createGoogleCamera(viewport), { duration: ANIMATION_DURATION_MS });
+    },
   }));
 
   return (
     <MapView
       ref={mapRef}
       style={size}
-      initialRegion={createRegion(initialViewport, size)}
-      userInterfaceStyle={colorScheme === 'dark' ? 'dark' : 'light'}
-      liteMode={!isInteractive}
+      {...initialViewportProps}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
       rotateEnabled={false}

@@ -7,9 +7,12 @@ import type { PhotoPicker } from '../../ports/photos/photoPicker';
 
 const SIZE_LIMIT = { maxWidth: MAX_PHOTO_EDGE_PX, maxHeight: MAX_PHOTO_EDGE_PX };
 
-/** iOS returns a URI without a file for a photo that it could not load, and the compressor crashes on that. */
-function getReadableUri({ uri, width }: Asset): string | null {
-  return uri && width && new File(uri).exists ? uri : null;
+/**
+ * For a photo that it could not load, iOS returns a URI without a file, which crashes the compressor. Android
+ * returns a `width` of -1.
+ */
+function getReadableUri({ uri, width = 0 }: Asset): string | null {
+  return uri && width > 0 && new File(uri).exists ? uri : null;
 }
 
 export function createNativePhotoPicker(): PhotoPicker {

@@ -1,6 +1,9 @@
 import * as Iap from 'expo-iap';
 import type { PurchaseFailure, Store, StorePurchase } from '../../ports/store';
 
+/** On Android, the error event can follow the request's empty result. */
+const OUTCOME_EVENT_TIMEOUT_MS = 3000;
+
 const FAILURES_BY_CODE = new Map<unknown, PurchaseFailure>([
   [Iap.ErrorCode.UserCancelled, 'cancelled'],
   [Iap.ErrorCode.DeferredPayment, 'deferred'],
@@ -46,24 +49,26 @@ export function createExpoStore(productId: string): Store {
 
   /** The outcome arrives through a listener, the promise or both, depending on the platform. */
   function showPurchaseSheet(): Promise<StorePurchase | PurchaseFailure> {
-    return new Promise((resolve) => {
-      const unsubscribe = subscribeToPurchases(settleRequest);
-      const errorSubscription = Iap.purchaseErrorListener((error) => settleRequest(getFailure(error)));
+    const subscriptions: { remove(): void }[] = [];
 
-      function settleRequest(outcome: StorePurchase | PurchaseFailure): void {
-        unsubscribe();
-        errorSubscription.remove();
-        resolve(outcome);
-      }
+    return new Promise<StorePurchase | PurchaseFailure>((settleRequest) => {
+      subscriptions.push(
+        { remove: subscribeToPurchases(settleRequest) },
+        Iap.purchaseErrorListener((error) => settleRequest(getFailure(error))),
+      );
 
       Iap.requestPurchase({
         type: 'in-app',
         request: { apple: { sku: productId }, google: { skus: [productId] } },
       }).then(
-        (result) => selectPurchases([result ?? []].flat()).forEach(settleRequest),
+        (result) => {
+          const [purchase] = selectPurchases([result ?? []].flat());
+          if (purchase) settleRequest(purchase);
+          else setTimeout(() => settleRequest('failed'), OUTCOME_EVENT_TIMEOUT_MS);
+        },
         (error) => settleRequest(getFailure(error)),
       );
-    });
+    }).finally(() => subscriptions.forEach((subscription) => subscription.remove()));
   }
 
   return {

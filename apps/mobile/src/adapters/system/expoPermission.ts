@@ -6,7 +6,11 @@ export function createExpoPermission(
   requestPermission: () => Promise<PermissionResponse>,
 ): Permission {
   return {
-    getStatus: async () => (await getPermission()).status,
+    async getStatus() {
+      const { status, granted, canAskAgain } = await getPermission();
+      // Android reports an expired one-time grant as denied, although it would show the prompt again.
+      return !granted && canAskAgain ? 'undetermined' : status;
+    },
     requestAccess: async () => (await requestPermission()).status,
   };
 }
