@@ -29,6 +29,7 @@ export interface MatchCriteria {
 /** Late shows end after midnight, so the window lasts until this hour of the following day. */
 const WINDOW_END_HOUR = 6;
 const MAX_UTC_OFFSET_HOURS = 14;
+const LONGITUDE_DEGREES_PER_HOUR = 15;
 
 /** Returns null for an event that gets no automatic photos. */
 export function getMatchCriteria({ date, endDate, venue, cancelled }: EventSummary): MatchCriteria | null {
@@ -36,17 +37,20 @@ export function getMatchCriteria({ date, endDate, venue, cancelled }: EventSumma
   return { firstDay: date, lastDay: endDate ?? date, position: { lat: venue.lat, lng: venue.lng } };
 }
 
-function getZonedTimeMs(date: IsoDate, hour: number, timeZone: string): number {
+function getZonedTimeMs(date: IsoDate, hour: number, { lat, lng }: Coordinates): number {
   const { year, month, day } = getDateParts(date);
-  return new TZDate(year, month - 1, day, hour, timeZone).getTime();
+  const timeMs = new TZDate(year, month - 1, day, hour, lookUpTimeZone(lat, lng)).getTime();
+  if (!Number.isNaN(timeMs)) return timeMs;
+
+  // A phone's `Intl` can reject a renamed zone, such as Asia/Kolkata. The longitude approximates its offset.
+  return getUtcMidnight(date).getTime() + (hour - Math.round(lng / LONGITUDE_DEGREES_PER_HOUR)) * HOUR_MS;
 }
 
 /** From 00:00 on the first day to 06:00 after the last, in the venue's time zone. */
 export function getMatchWindow({ firstDay, lastDay, position }: MatchCriteria): TimeWindow {
-  const timeZone = lookUpTimeZone(position.lat, position.lng);
   return {
-    startMs: getZonedTimeMs(firstDay, 0, timeZone),
-    endMs: getZonedTimeMs(addDays(lastDay, 1), WINDOW_END_HOUR, timeZone),
+    startMs: getZonedTimeMs(firstDay, 0, position),
+    endMs: getZonedTimeMs(addDays(lastDay, 1), WINDOW_END_HOUR, position),
   };
 }
 

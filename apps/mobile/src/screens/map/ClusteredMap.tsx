@@ -8,7 +8,7 @@ import { layoutStyles, spacing, useTheme } from '../../components/theme';
 import { createClusterIndex, type MapItem } from '../../domain/map/clustering';
 import type { MapVenues } from '../../domain/map/locatedVenues';
 import type { Size, Viewport } from '../../domain/map/projection';
-import { fitViewport } from '../../domain/map/viewportFitting';
+import { fitOverviewViewport } from '../../domain/map/viewportFitting';
 import type { VenueId } from '../../domain/records';
 import { useFormatter } from '../../hooks/useDependencies';
 import type { MapMarker, Maps, MapViewHandle } from '../../ports/map/maps';
@@ -37,7 +37,7 @@ export function ClusteredMap({
   // The area that the floating controls leave free.
   const fitSize = { width: size.width - 80, height: size.height * 0.6 };
   const fitAllVenues = (): Viewport =>
-    fitViewport(
+    fitOverviewViewport(
       located.map((group) => group.record),
       fitSize,
     );
@@ -77,7 +77,7 @@ export function ClusteredMap({
     const { id, name } = item.group.record;
     const isSelected = id === selectedVenueId;
     return {
-      key: `${id}/${name}/${isSelected}`,
+      key: `${id}/${name}/${isSelected}/${isDark}`,
       label: `Pin: ${name}`,
       position: item.position,
       size: VENUE_PIN_SIZE,
