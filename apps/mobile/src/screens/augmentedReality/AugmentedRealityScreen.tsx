@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { MediaScreen } from '../../components/layout/MediaScreen';
-import { MessageState } from '../../components/states/MessageState';
 import { getMapVenues } from '../../domain/map/locatedVenues';
 import { useArAccess, useRequestArAccess, type ArDevice } from '../../hooks/ar/arAccess';
 import { useCatalog } from '../../hooks/records/catalog';
 import { useDependencies } from '../../hooks/useDependencies';
+import { AccessState } from './AccessState';
 import { ArScene } from './ArScene';
 
 const PERMISSION_TEXTS = {
@@ -27,17 +26,12 @@ const PERMISSION_TEXTS = {
   },
 };
 
-function CloseButton(): ReactNode {
-  const navigation = useNavigation();
-  return <Button label="Back to the map" variant="plain" onPress={() => navigation.goBack()} />;
-}
-
 function PermissionState({ device, isDenied }: { device: ArDevice; isDenied: boolean }): ReactNode {
   const { externalLinks } = useDependencies();
   const requestAccess = useRequestArAccess();
   const { icon, requestTitle, deniedTitle, message } = PERMISSION_TEXTS[device];
   return (
-    <MessageState icon={icon} title={isDenied ? deniedTitle : requestTitle} message={message}>
+    <AccessState icon={icon} title={isDenied ? deniedTitle : requestTitle} message={message}>
       {isDenied ? (
         <Button label="Open Settings" onPress={() => void externalLinks.openAppSettings()} />
       ) : (
@@ -47,8 +41,7 @@ function PermissionState({ device, isDenied }: { device: ArDevice; isDenied: boo
           onPress={() => requestAccess.mutate(device)}
         />
       )}
-      <CloseButton />
-    </MessageState>
+    </AccessState>
   );
 }
 
@@ -64,14 +57,13 @@ export function AugmentedRealityScreen(): ReactNode {
 
   if (isError || access?.status === 'locationDisabled') {
     return (
-      <MessageState
+      <AccessState
         icon={LocateOff}
         title="Location services are off"
         message="Turn on Location in your phone’s settings, then come back."
       >
         <Button label="Try again" onPress={restartScene} />
-        <CloseButton />
-      </MessageState>
+      </AccessState>
     );
   }
   if (!access || !catalog) return <MediaScreen>{null}</MediaScreen>;

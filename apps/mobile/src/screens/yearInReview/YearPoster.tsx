@@ -27,9 +27,10 @@ export function YearPoster({
   role: RoleFilter;
 }): ReactNode {
   const { formatNumber } = useFormatter();
-  const { totals, rankings } = useStatistics(events, { year, role });
+  const { totals, rankings, events: yearEvents } = useStatistics(events, { year, role });
+  const isMusician = yearEvents.every((event) => event.role === 'played');
   // A musician's top artist is their own band, so their poster lists cities.
-  const topEntries = (role === 'played' ? rankings.cities : rankings.artists).slice(0, TOP_ENTRY_COUNT);
+  const topEntries = (isMusician ? rankings.cities : rankings.artists).slice(0, TOP_ENTRY_COUNT);
 
   return (
     <FontScalingContext value={false}>
@@ -44,7 +45,7 @@ export function YearPoster({
           variant="overline"
           color="onMedia"
           style={styles.heading}
-        >{`My ${year}, ${role === 'played' ? 'on stage' : 'live'}`}</AppText>
+        >{`My ${year}, ${isMusician ? 'on stage' : 'live'}`}</AppText>
         <AppText variant="title" color="onMedia" style={styles.count}>
           {formatNumber(totals.eventCount)}
         </AppText>
@@ -67,7 +68,7 @@ export function YearPoster({
         <View style={[styles.row, styles.totals]}>
           <TotalFigures
             totals={totals}
-            keys={[role === 'played' ? 'cityCount' : 'artistCount', 'venueCount', 'countryCount']}
+            keys={[isMusician ? 'cityCount' : 'artistCount', 'venueCount', 'countryCount']}
             isOnMedia
           />
         </View>
