@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import path from 'node:path';
 import { DEV_SECRET } from './devServer';
-import type { TemporaryServer } from './temporaryServer';
+import type { TemporaryStorage } from './temporaryServer';
 
 const ENTRY_POINT_PATH = path.join(__dirname, '../../apps/server/src/main.ts');
 
@@ -11,22 +11,18 @@ export interface ServerProcess {
   stop(signal: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Runs the production entry point as another instance of `server`, sharing its database, files and secret. */
-export async function startServerProcess(
-  server: Pick<TemporaryServer, 'databaseUrl' | 'fileDirectory'>,
-  variables: Record<string, string> = {},
-): Promise<ServerProcess> {
+/** Runs the production entry point on `storage`, with the dev server's secret. */
+export async function startServerProcess(storage: TemporaryStorage): Promise<ServerProcess> {
   const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_POINT_PATH], {
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       NODE_ENV: 'production',
-      DATABASE_URL: server.databaseUrl,
-      FILE_DIRECTORY: server.fileDirectory,
+      DATABASE_URL: storage.databaseUrl,
+      FILE_DIRECTORY: storage.fileDirectory,
       SERVER_SECRET: DEV_SECRET,
       SMTP_URL: 'smtp://unused.invalid',
       MAIL_FROM: 'no-reply@example.com',
       PORT: '0',
-      ...variables,
     },
   });
   const exitCode = new Promise<number | null>((resolve) => child.once('exit', resolve));

@@ -14,11 +14,13 @@ import { createAccountDeletedError, RequestError } from '../requestError';
 import type { ServiceContext } from '../serviceContext';
 import { deriveKey, generateToken, getKeyedHash } from './secrets';
 
+export type SessionContext = Pick<ServiceContext, 'database' | 'clock' | 'secret'>;
+
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 const SESSION_IDLE_LIFETIME_MS = 365 * DAY_MS;
 
 function signAccessToken(
-  { secret, clock }: ServiceContext,
+  { secret, clock }: SessionContext,
   { sessionId, ownerId }: SessionIds,
 ): Promise<string> {
   return new SignJWT({ sid: sessionId })
@@ -28,7 +30,7 @@ function signAccessToken(
     .sign(deriveKey(secret, 'accessToken'));
 }
 
-export async function createSession(context: ServiceContext, { ownerId, email }: Account): Promise<Session> {
+export async function createSession(context: SessionContext, { ownerId, email }: Account): Promise<Session> {
   // The prefix lets `refreshSession` tell a deleted account from a revoked session.
   const refreshToken = `${ownerId}.${generateToken()}`;
   const sessionIds = await insertSession(context.database, {
@@ -45,7 +47,7 @@ export async function createSession(context: ServiceContext, { ownerId, email }:
 
 /** The refresh token stays valid, so a lost response or a restored database signs nobody out. */
 export async function refreshSession(
-  context: ServiceContext,
+  context: SessionContext,
   refreshToken: string,
 ): Promise<{ accessToken: string }> {
   const now = context.clock.getNow();
@@ -61,13 +63,13 @@ export async function refreshSession(
   throw new RequestError('unauthorized', 'refreshToken is invalid, expired or revoked');
 }
 
-export function revokeSession({ database, secret }: ServiceContext, refreshToken: string): Promise<void> {
+export function revokeSession({ database, secret }: SessionContext, refreshToken: string): Promise<void> {
   return deleteSession(database, getKeyedHash(secret, 'refreshToken', refreshToken));
 }
 
 /** Returns the owner id. It also checks the session, so that a revocation takes effect at once. */
 export async function verifyAccessToken(
-  { database, secret, clock }: ServiceContext,
+  { database, secret, clock }: SessionContext,
   accessToken: string,
 ): Promise<string> {
   const token = await jwtVerify<{ sid: string }>(accessToken, deriveKey(secret, 'accessToken'), {
