@@ -9,7 +9,7 @@ import { AppToaster } from './components/states/AppToaster';
 import { BusyOverlay } from './components/states/BusyOverlay';
 import { useDisplayFonts } from './components/text/useDisplayFonts';
 import { layoutStyles, useTheme } from './components/theme';
-import { useIsSessionEnding } from './hooks/account/account';
+import { useIsAccountChanging } from './hooks/account/accountChange';
 import { useMergePromptAfterSignIn } from './hooks/account/signedOutEvents';
 import { useSyncTriggers } from './hooks/account/sync';
 import { usePhotoMatching } from './hooks/photos/usePhotoMatching';
@@ -28,7 +28,7 @@ function BackgroundTasks(): ReactNode {
   useEntitlementVerification();
   useSyncTriggers();
   useMergePromptAfterSignIn();
-  return useIsSessionEnding() && <BusyOverlay label="Updating your account…" />;
+  return useIsAccountChanging() && <BusyOverlay label="One moment…" />;
 }
 
 function AppContent(): ReactNode {

@@ -1,4 +1,12 @@
-import { keepPreviousData, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import type { ImportOptions } from '../domain/import/importOptions';
 import type { ImportPlan } from '../domain/import/importPlan';
@@ -75,6 +83,18 @@ export function useImportPlan(
   });
 }
 
+const lastImportKey = ['lastImport'];
+
+function setLastImportReceipt(queryClient: QueryClient, receipt: ImportReceipt | null): void {
+  queryClient.setQueryDefaults(lastImportKey, { gcTime: Infinity });
+  queryClient.setQueryData(lastImportKey, receipt);
+}
+
+/** The last import that has not been undone. It is kept until the app closes. */
+export function useLastImportReceipt(): ImportReceipt | null {
+  return useQuery<ImportReceipt | null>({ queryKey: lastImportKey, queryFn: skipToken }).data ?? null;
+}
+
 export interface ImportRun {
   mutation: Mutation<ImportPlan, ApplyImportResult>;
   /** From 0 to 1. */
@@ -86,6 +106,7 @@ export interface ImportRun {
 export function useImportRun(): ImportRun {
   const context = useServiceContext();
   const { reloadCatalog } = useCatalogCache();
+  const queryClient = useQueryClient();
   const abortControllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState(0);
 
@@ -102,8 +123,9 @@ export function useImportRun(): ImportRun {
         onProgress: setProgress,
       });
     },
-    async onSuccess({ status }) {
-      if (status === 'cancelled') return;
+    async onSuccess(result) {
+      if (result.status === 'cancelled') return;
+      setLastImportReceipt(queryClient, result.receipt);
       context.haptics.playEffect('success');
       await reloadCatalog();
     },
@@ -118,10 +140,14 @@ export function useImportRun(): ImportRun {
 export function useUndoImport(): Mutation<ImportReceipt, UndoImportResult> {
   const context = useServiceContext();
   const { reloadCatalog } = useCatalogCache();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationKey: recordKeys.all,
     mutationFn: (receipt) => undoImport(context, receipt),
-    onSuccess: reloadCatalog,
+    onSuccess() {
+      setLastImportReceipt(queryClient, null);
+      return reloadCatalog();
+    },
     gcTime: 0,
     meta: { errorMessage: 'Couldn’t undo the import. Try again.' },
   });

@@ -1,13 +1,13 @@
 import { keepPreviousData, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { GeocodeResult } from '../ports/places/geocoder';
-import type { PlaceSearchResult } from '../ports/places/placeSearch';
+import { searchPlaces, type PlaceMatches } from '../services/searchPlaces';
 import type { Mutation } from './queryClient';
 import { useCatalog } from './records/catalog';
 import { useDependencies } from './useDependencies';
 
 /** Searches the bundled gazetteer, preferring the countries of the user's venues. */
-export function usePlaceSearch(query: string): UseQueryResult<PlaceSearchResult> {
+export function usePlaceSearch(query: string): UseQueryResult<PlaceMatches> {
   const { placeSearch } = useDependencies();
   const venues = useCatalog().data?.venues;
   const countryCodes = useMemo(
@@ -17,7 +17,7 @@ export function usePlaceSearch(query: string): UseQueryResult<PlaceSearchResult>
 
   return useQuery({
     queryKey: ['places', query, countryCodes],
-    queryFn: () => placeSearch.search(query, countryCodes),
+    queryFn: () => searchPlaces(placeSearch, query, countryCodes),
     placeholderData: keepPreviousData,
   });
 }

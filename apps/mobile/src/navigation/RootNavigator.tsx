@@ -35,6 +35,14 @@ import { useNavigationTheme } from './useNavigationTheme';
 
 const Stack = createNativeStackNavigator<RootStackParameters>();
 
+/** The hero header's buttons have their own backgrounds. */
+const HERO_OPTIONS = {
+  title: '',
+  headerTransparent: true,
+  headerLeftBackgroundVisible: false,
+  headerRightBackgroundVisible: false,
+};
+
 export function RootNavigator(): ReactNode {
   const { hideSplashScreen } = useDependencies();
   const { hasSeenWelcome } = usePreferences();
@@ -47,6 +55,8 @@ export function RootNavigator(): ReactNode {
           headerShadowVisible: false,
           headerTitleAlign: 'center',
           headerBackButtonDisplayMode: 'minimal',
+          // From iOS 26, a back swipe can start anywhere, where it would compete with the rows' swipe actions.
+          fullScreenGestureEnabled: false,
         }}
       >
         <Stack.Group screenOptions={{ headerShown: false }}>
@@ -57,7 +67,7 @@ export function RootNavigator(): ReactNode {
           )}
         </Stack.Group>
 
-        <Stack.Group screenOptions={{ headerTransparent: true, title: '' }}>
+        <Stack.Group screenOptions={HERO_OPTIONS}>
           <Stack.Screen name="EventDetail" component={EventDetailScreen} />
           <Stack.Screen name="ArtistDetail" component={ArtistDetailScreen} />
           <Stack.Screen name="VenueDetail" component={VenueDetailScreen} />

@@ -80,6 +80,15 @@ test('each invalid field shows its own message', async () => {
   expect(screen.getByText('Use at most 120 characters.')).toBeOnTheScreen();
 });
 
+test('an error in a row that may be off screen is also shown as a toast', async () => {
+  await openStoredEventEditor({ endDate: '2023-06-12' });
+  await fillField('Date', '2023-07-01');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Check the last day before saving.')).toBeOnTheScreen();
+});
+
 test('a failed write says so and keeps the form', async () => {
   const context = await openFilledEditor();
   await injectInsertFault(context.database, 'events');

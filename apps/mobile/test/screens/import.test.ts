@@ -7,6 +7,7 @@ import {
   getButton,
   openTab,
   pressButton,
+  pressDialogButton,
   queryButton,
   waitUntilIdle,
 } from '../support/interactions';
@@ -66,6 +67,26 @@ test('Undo removes the events, also after a double tap on Import', async () => {
   await pressButton('Undo the import');
 
   expect(await listStoredEvents(context)).toEqual([]);
+});
+
+test('the last import can still be undone in Settings', async () => {
+  const context = await openPreview([HEADER, VALID_ROW]);
+  await pressButton('Import 1 concert');
+  await pressButton('Close');
+
+  await pressButton('Undo the last import, 1 concert');
+  await pressDialogButton('Undo');
+
+  expect(await listStoredEvents(context)).toEqual([]);
+});
+
+test('leaving with changed options asks first', async () => {
+  await openPreview(['Date,Venue,City', '2019-04-03,The Lantern,Leeds']);
+  await fillField('Band name', 'The Night Ferries');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('stopping an import returns to the preview and stores nothing', async () => {

@@ -38,6 +38,14 @@ test('choosing a city opens the venue editor with an approximate position', asyn
   expect(screen.getByText(/^This position is approximate/)).toBeOnTheScreen();
 });
 
+test('an unlisted venue followed by its city opens the editor with both', async () => {
+  await searchVenues('Kulturkeller, Fulda');
+
+  await pressButton(/^Fulda, /);
+
+  expect(screen.getByLabelText('Venue name')).toHaveDisplayValue('Kulturkeller');
+});
+
 test('typing sends nothing to the geocoder', async () => {
   const context = await searchVenues('Molotow Keller');
 

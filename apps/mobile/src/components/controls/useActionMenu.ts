@@ -1,6 +1,6 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, useTheme } from '../theme';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MIN_TOUCH_SIZE, radii, useTheme } from '../theme';
 
 export interface MenuAction {
   label: string;
@@ -12,6 +12,7 @@ export interface MenuAction {
 export function useActionMenu(): (actions: readonly MenuAction[], title?: string) => void {
   const { showActionSheetWithOptions } = useActionSheet();
   const { colors, isDark } = useTheme();
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
 
   return (actions, title) =>
@@ -29,6 +30,7 @@ export function useActionMenu(): (actions: readonly MenuAction[], title?: string
         titleTextStyle: { color: colors.textSecondary },
         containerStyle: {
           backgroundColor: colors.surface,
+          maxHeight: frame.height - insets.top - MIN_TOUCH_SIZE,
           paddingBottom: insets.bottom,
           borderTopLeftRadius: radii.card,
           borderTopRightRadius: radii.card,

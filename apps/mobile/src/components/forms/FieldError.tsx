@@ -1,15 +1,20 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
 import { layoutStyles, spacing } from '../theme';
 
 /** Place it directly under the row of its field. Renders nothing without a message. */
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (message === undefined) return null;
   return (
-    <View accessible role="alert" aria-live="polite" style={[layoutStyles.row, styles.error]}>
+    <View accessible role="alert" style={[layoutStyles.row, styles.error]}>
       <Icon icon={CircleAlert} color="danger" size={16} />
       <AppText variant="detail" color="danger" style={layoutStyles.fill}>
         {message}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { spacing } from '../theme';
@@ -16,24 +16,11 @@ export function ScrollScreen({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-interface FormScreenProps {
-  /** Each new value other than undefined scrolls to the top. */
-  scrollToTopKey?: number;
-  children: ReactNode;
-}
-
 /** Keeps the focused field above the keyboard. */
-export function FormScreen({ scrollToTopKey, children }: FormScreenProps): ReactNode {
+export function FormScreen({ children }: { children: ReactNode }): ReactNode {
   const paddingBottom = useBottomPadding();
-  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
-
-  useEffect(() => {
-    if (scrollToTopKey !== undefined) scrollViewRef.current?.scrollTo({ y: 0 });
-  }, [scrollToTopKey]);
-
   return (
     <KeyboardAwareScrollView
-      ref={scrollViewRef}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -34,8 +34,8 @@ export function PhotoImage({ uri, contentFit }: PhotoImageProps): ReactNode {
       source={{ uri }}
       recyclingKey={uri}
       contentFit={contentFit}
-      // Zooming needs the full resolution.
-      allowDownscaling={!isInViewer}
+      // Zooming needs the full resolution, but Android cannot draw a library original of 50 megapixels.
+      allowDownscaling={!isInViewer || uri.startsWith('content://')}
       accessibilityLabel=""
       onError={() => setFailedUri(uri)}
       style={layoutStyles.passiveOverlay}

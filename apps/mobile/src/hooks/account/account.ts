@@ -1,23 +1,17 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 import { signOut } from '../../services/account/authentication';
 import { deleteAccount, type DeleteAccountResult } from '../../services/account/deleteAccount';
 import type { AccountSession } from '../../services/session';
 import type { Mutation } from '../queryClient';
 import { useSession } from '../useServiceContext';
+import { accountChangeKey } from './accountChange';
 
 const DELETION_FAILURE_MESSAGES = {
   unreachable: 'Couldn’t reach the server. Check your connection and try again.',
   sessionExpired: 'Sign in again to delete your account.',
   failed: 'Couldn’t delete your account. Try again.',
 };
-
-const endSessionKey = ['endSession'];
-
-/** True during a sign-out or an account deletion, when an edit would go to a database that is about to close. */
-export function useIsSessionEnding(): boolean {
-  return useIsMutating({ mutationKey: endSessionKey }) > 0;
-}
 
 function useAccountSession(): AccountSession {
   const { accountSession } = useSession();
@@ -29,7 +23,7 @@ export function useSignOut(): Mutation {
   const { context, syncScheduler } = useAccountSession();
   const { reloadSession } = useSession();
   return useMutation({
-    mutationKey: endSessionKey,
+    mutationKey: accountChangeKey,
     async mutationFn() {
       await syncScheduler.stop();
       await signOut(context);
@@ -44,7 +38,7 @@ export function useDeleteAccount(): Mutation<{ keepRecords: boolean }, DeleteAcc
   const { context, syncScheduler } = useAccountSession();
   const { reloadSession } = useSession();
   return useMutation({
-    mutationKey: endSessionKey,
+    mutationKey: accountChangeKey,
     mutationFn: (options) => deleteAccount(context, syncScheduler, options),
     onSuccess({ status }) {
       if (status === 'deleted') {

@@ -13,6 +13,7 @@ import { updatePreferences } from '../../services/preferences';
 import type { Mutation } from '../queryClient';
 import { useDependencies } from '../useDependencies';
 import { useSession } from '../useServiceContext';
+import { accountChangeKey } from './accountChange';
 
 const GENERIC_FAILURE_MESSAGE = 'That didn’t work. Try again in a moment.';
 
@@ -31,6 +32,7 @@ function useAuthenticationStep<Input, Status extends string>(
 ): Mutation<Input, Status> {
   const { context, reloadSession } = useSession();
   return useMutation({
+    mutationKey: accountChangeKey,
     mutationFn: async (input) => (await runStep(context, input)).status,
     async onSuccess(status) {
       const failureMessage = FAILURE_MESSAGES[status];

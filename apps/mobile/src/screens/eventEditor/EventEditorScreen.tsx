@@ -2,8 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, useState, type ReactNode } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
+import { toast } from 'sonner-native';
 import { SegmentedControl } from '../../components/controls/SegmentedControl';
 import { ROLE_OPTIONS } from '../../components/events/roleOptions';
 import { FieldError } from '../../components/forms/FieldError';
@@ -37,6 +38,12 @@ export function EventEditorScreen(props: ScreenProps<'EventEditor'>): ReactNode 
   );
 }
 
+/** An invalid text field takes the focus and scrolls into view. These rows cannot, and may be off screen. */
+function reportUnfocusableError({ artistInput, day, venue, endDate }: FieldErrors<EventFormValues>): void {
+  const rowName = (day && 'date') ?? (venue && 'venue') ?? (endDate && 'last day');
+  if (rowName && !artistInput) toast.error(`Check the ${rowName} before saving.`);
+}
+
 function EventForm({
   navigation,
   route,
@@ -55,7 +62,7 @@ function EventForm({
   const { control, setValue, handleSubmit, formState } = form;
   const [role, venue] = useWatch({ control, name: ['role', 'venue'] });
   const { submitOnce, markSaved } = useEditorGuard(formState.isDirty);
-  const { errors, submitCount } = formState;
+  const { errors } = formState;
 
   useEffect(() => {
     if (selectedVenue) setValue('venue', selectedVenue, { shouldDirty: true, shouldValidate: true });
@@ -73,10 +80,9 @@ function EventForm({
     <FormProvider {...form}>
       <SheetHeader
         title={draft?.id ? 'Edit concert' : 'New concert'}
-        action={{ label: 'Save', onPress: () => submitOnce(handleSubmit(saveForm)) }}
+        action={{ label: 'Save', onPress: () => submitOnce(handleSubmit(saveForm, reportUnfocusableError)) }}
       />
-      {/* The date and venue rows cannot take focus, so their errors need an explicit scroll. */}
-      <FormScreen scrollToTopKey={errors.day || errors.venue ? submitCount : undefined}>
+      <FormScreen>
         {notice && <Banner icon={CircleAlert} iconColor="warning" {...notice} />}
         <SegmentedControl
           label="Your role"

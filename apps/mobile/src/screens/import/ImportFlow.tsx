@@ -7,6 +7,7 @@ import { MessageState } from '../../components/states/MessageState';
 import { ProgressBar } from '../../components/states/ProgressBar';
 import { QueryContent } from '../../components/states/QueryContent';
 import { useImportPlan, useImportRun, type ImportSource } from '../../hooks/importing';
+import { useEditorGuard } from '../../hooks/useEditorGuard';
 import { ImportPreview } from './ImportPreview';
 import { ImportResult } from './ImportResult';
 import { useRowCorrections } from './useRowCorrections';
@@ -16,6 +17,9 @@ export function ImportFlow({ source }: { source: ImportSource }): ReactNode {
   const planQuery = useImportPlan(source, options);
   const corrections = useRowCorrections(planQuery.data?.rejectedRows);
   const { mutation, progress, cancelImport } = useImportRun();
+  useEditorGuard(
+    mutation.isPending || (options !== source.detectedOptions && mutation.data?.status !== 'imported'),
+  );
 
   if (mutation.data?.status === 'imported')
     return <ImportResult receipt={mutation.data.receipt} corrections={corrections} />;

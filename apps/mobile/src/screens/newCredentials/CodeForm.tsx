@@ -1,6 +1,7 @@
 import type { CodePurpose, Credentials } from '@concert-history/protocol/account';
 import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES } from '@concert-history/protocol/limits';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -32,6 +33,9 @@ export function CodeForm({ purpose, credentials, onChangeEmail }: CodeFormProps)
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'code' });
+
+  // Going back returns to the first step, which still holds the password.
+  usePreventRemove(true, onChangeEmail);
 
   function sendConfirmation({ code }: { code: string }): void {
     confirmCode.mutate(

@@ -11,11 +11,13 @@ import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Section } from '../../components/layout/Section';
 import { TabScreen } from '../../components/layout/TabScreen';
 import type { Entitlement } from '../../domain/statistics/entitlement';
+import { useLastImportReceipt } from '../../hooks/importing';
 import { useEntitlement } from '../../hooks/statistics/entitlement';
 import { useSession } from '../../hooks/useServiceContext';
 import { AccountActions } from './AccountActions';
 import { AccountCard } from './AccountCard';
 import { PhotoSettings } from './PhotoSettings';
+import { UndoImportRow } from './UndoImportRow';
 
 function describeEntitlement({ unlocked, isAwaitingApproval }: Entitlement): string {
   if (unlocked) return 'Unlocked';
@@ -24,6 +26,7 @@ function describeEntitlement({ unlocked, isAwaitingApproval }: Entitlement): str
 
 export function SettingsScreen(): ReactNode {
   const { context, accountSession } = useSession();
+  const lastImportReceipt = useLastImportReceipt();
   const entitlement = useEntitlement().data;
   const navigation = useNavigation();
   return (
@@ -43,6 +46,7 @@ export function SettingsScreen(): ReactNode {
               title="Import a spreadsheet"
               onPress={() => navigation.navigate('Import')}
             />
+            {lastImportReceipt && <UndoImportRow receipt={lastImportReceipt} />}
             <ListRow
               icon={ChartColumn}
               title="Statistics"

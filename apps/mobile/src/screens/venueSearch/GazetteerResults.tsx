@@ -31,6 +31,7 @@ export function GazetteerResults({
   onEdit,
 }: GazetteerResultsProps): ReactNode {
   const { data, isError, isFetching, refetch } = usePlaceSearch(query);
+  const venueName = data?.venueName ?? '';
   const cities = data?.cities.slice(0, MAX_CITY_COUNT) ?? [];
   const venues = (data?.venues ?? [])
     .map(createVenueFromPlace)
@@ -70,7 +71,7 @@ export function GazetteerResults({
         </Section>
       )}
       {cities.length > 0 && (
-        <Section title="Cities">
+        <Section title={venueName === '' ? 'Cities' : `Add “${venueName}” in`}>
           <RowCard>
             {cities.map((city) => (
               <ListRow
@@ -79,7 +80,7 @@ export function GazetteerResults({
                 title={city.name}
                 subtitle={formatLocation(city.region, city.countryCode)}
                 query={query}
-                onPress={() => onEdit(createVenueInCity('', city))}
+                onPress={() => onEdit(createVenueInCity(venueName, city))}
               />
             ))}
           </RowCard>
