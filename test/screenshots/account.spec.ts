@@ -30,7 +30,7 @@ test('registration, merge and sync states', async ({ app, server, page, context,
   await app.pressButton('Add to my account');
   await app.pressDialogButton('Add to my account');
   await app.openTab('Concerts');
-  await app.getText('Sending your concerts').waitFor();
+  await app.getByRole('progressbar', 'Sending your concerts').waitFor();
   await captureScreen('concerts-syncing');
   await context.setOffline(true);
   await app.openTab('Settings');

@@ -3,9 +3,9 @@ import { test } from './fixtures';
 test('map, list and fly-over', async ({ app, context, captureScreen }) => {
   await app.launch({ data: 'sample' });
   await app.openTab('Map');
-  await app.pressButton('Pin: Roundhouse');
+  await app.pressButton('Pin: Barrowland Ballroom');
   await captureScreen('map');
-  await app.pressButton(/^Roundhouse, /);
+  await app.pressButton(/^Barrowland Ballroom, /);
   await app.pressButton('Fly over');
   await captureScreen('fly-over');
   await app.pressButton('Close');

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { AppTextInput } from '../../components/forms/AppTextInput';
@@ -14,6 +14,8 @@ import type { EventFormValues } from '../../domain/forms/eventForm';
 import type { Catalog } from '../../domain/records';
 import { deduplicateNames, getNameKey, normalizeLine } from '../../domain/text';
 import { ArtistChip } from './ArtistChip';
+
+const EDGE_CHIP_COUNT = 4;
 
 export function ArtistsField({ catalog }: { catalog: Catalog }): ReactNode {
   const { colors } = useTheme();
@@ -34,10 +36,20 @@ export function ArtistsField({ catalog }: { catalog: Catalog }): ReactNode {
     typedName !== '' && !suggestions.some(({ record }) => getNameKey(record.name) === getNameKey(typedName));
   const activeBorderColor = typedName === '' ? colors.surface : colors.accent;
 
+  // A collapsed line-up shows its start and its end, where a new artist appears.
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleNames = useMemo(
+    () =>
+      names.filter(
+        (_, index) => isExpanded || index < EDGE_CHIP_COUNT || index >= names.length - EDGE_CHIP_COUNT,
+      ),
+    [names, isExpanded],
+  );
+
   // A festival has hundreds of chips, which must not render again on each keystroke.
   const chips = useMemo(
     () =>
-      names.map((name, index) => (
+      visibleNames.map((name, index) => (
         <ArtistChip
           key={name}
           name={name}
@@ -47,7 +59,7 @@ export function ArtistsField({ catalog }: { catalog: Catalog }): ReactNode {
           onRemove={() => setNames(names.filter((otherName) => otherName !== name))}
         />
       )),
-    [names, setNames],
+    [names, visibleNames, setNames],
   );
 
   function addArtist(name: string): void {
@@ -96,6 +108,14 @@ export function ArtistsField({ catalog }: { catalog: Catalog }): ReactNode {
             title={`Add “${typedName}” as a new artist`}
             trailing={null}
             onPress={() => addArtist(typedName)}
+          />
+        )}
+        {visibleNames.length < names.length && (
+          <ListRow
+            title={`Show all ${names.length} artists`}
+            titleColor="accent"
+            trailing={null}
+            onPress={() => setIsExpanded(true)}
           />
         )}
       </RowCard>

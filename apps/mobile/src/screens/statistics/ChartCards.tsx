@@ -5,7 +5,11 @@ import type { YearSummary } from '../../domain/statistics/timeline';
 import { useOpenEventSelection } from '../../hooks/statistics/statistics';
 import { useFormatter } from '../../hooks/useDependencies';
 import { BarChart } from './BarChart';
+import { ChartOverview } from './ChartOverview';
 import { StatisticsCard } from './StatisticsCard';
+
+/** More bars than this fit on no phone. */
+const MAX_VISIBLE_BAR_COUNT = 17;
 
 interface Bucket {
   name: string;
@@ -35,6 +39,13 @@ function ChartCard({ title, buckets, noun = ['concert'] }: ChartCardProps): Reac
   return (
     <StatisticsCard title={title}>
       <BarChart bars={bars} />
+      {bars.length > MAX_VISIBLE_BAR_COUNT && (
+        <ChartOverview
+          values={bars.map((bar) => bar.value)}
+          firstLabel={buckets[0]?.name ?? ''}
+          lastLabel={buckets.at(-1)?.name ?? ''}
+        />
+      )}
     </StatisticsCard>
   );
 }
