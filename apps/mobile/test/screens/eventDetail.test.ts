@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { UNKNOWN_VENUE } from '../../src/domain/venues/venueIdentity';
 import { chooseMenuAction, getButton, pressButton, pressDialogButton } from '../support/interactions';
 import { listStoredEvents, renderApp } from '../support/renderApp';
 
@@ -49,6 +50,16 @@ test('"Add another date" copies artists, role and tour, but not the note', async
     tourName: 'Low Tide',
     note: null,
   });
+});
+
+test('a venue with a city but no position is placed by choosing among the namesakes', async () => {
+  const context = await openEvent([{ venue: { ...UNKNOWN_VENUE, name: 'Civic Theater', city: 'Portland' } }]);
+
+  await pressButton('Set the position');
+  await pressButton('Portland, Maine, United States');
+  await pressButton('Save');
+
+  expect(await listStoredEvents(context)).toMatchObject([{ venue: { lat: expect.closeTo(43.66, 1) } }]);
 });
 
 test('deleting the event returns to the list', async () => {

@@ -11,6 +11,9 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Keeps a word on one line when three segments share 320 points. */
+const MAX_TEXT_SCALE = 1.35;
+
 export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
@@ -35,6 +38,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Cho
                 variant={isSelected ? 'detailStrong' : 'detail'}
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
               >
                 {option.label}
               </AppText>

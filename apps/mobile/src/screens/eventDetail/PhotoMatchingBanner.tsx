@@ -74,8 +74,8 @@ export function PhotoMatchingBanner({
     return (
       <Banner
         icon={Sparkles}
-        title="Bring back that night"
-        message="The app can find the photos you took that day near the venue. They stay on your phone."
+        title="Get that night’s photos"
+        message="The app can attach the photos taken that day near the venue. They stay on your phone."
         action={{ label: 'Find my photos', onPress: () => extendAccess.mutate() }}
       />
     );

@@ -14,7 +14,10 @@ import { useSetPosition } from './useSetPosition';
 export function CityField(): ReactNode {
   const { control, getValues, setValue, setFocus } = useFormContext<VenueFormValues>();
   const setPosition = useSetPosition();
-  const [query, setQuery] = useState('');
+  // An imported venue can have a city but no position, because the city has namesakes. They are offered at once.
+  const [query, setQuery] = useState(() =>
+    getFormPrecision(getValues()) === 'unknown' ? getValues('city') : '',
+  );
   const cities = usePlaceSearch(query).data?.cities ?? [];
 
   function changeCity(text: string): void {
