@@ -39,10 +39,19 @@ const deviceModules = {
     '^(expo-(?!(image|font|status-bar|linear-gradient)$)|expo/|react-native-(maps|image-picker|compressor|view-shot)|@react-native-community/datetimepicker)',
   message: 'Import device modules in adapters/ only.',
 };
-const siblingScreens = {
-  regex: '^\\.\\./[^.]',
-  message: 'A screen never imports another screen. Move shared code to components/ or hooks/.',
-};
+/** `depth` is the number of directories between screens/ and the file. */
+function createScreenConfig(depth) {
+  const otherScreens = {
+    regex: `^(\\.\\./){${depth}}[^.]`,
+    message: 'A screen never imports another screen. Move shared code to components/ or hooks/.',
+  };
+  return {
+    files: [`apps/mobile/src/screens/${'*/'.repeat(depth)}*`],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [nonProductionModules, deviceModules, otherScreens] }],
+    },
+  };
+}
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'apps/mobile/ios', 'apps/mobile/android', 'test-results']),
@@ -107,11 +116,6 @@ export default defineConfig([
     ignores: ['apps/mobile/src/adapters/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: [nonProductionModules, deviceModules] }] },
   },
-  {
-    files: ['apps/mobile/src/screens/*/*'],
-    rules: {
-      'no-restricted-imports': ['error', { patterns: [nonProductionModules, deviceModules, siblingScreens] }],
-    },
-  },
+  [1, 2].map(createScreenConfig),
   prettierConfig,
 ]);

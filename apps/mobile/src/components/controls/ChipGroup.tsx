@@ -2,44 +2,29 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../text/AppText';
 import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../theme';
-import type { ChoiceProps } from './SegmentedControl';
-import { Touchable } from './Touchable';
+import { RadioGroup, type ChoiceProps } from './RadioGroup';
 
 interface ChipGroupProps<Value> extends ChoiceProps<Value> {
   /** Arranges the chips in four equal columns. */
   isGrid?: boolean;
 }
 
-export function ChipGroup<Value>({
-  label,
-  options,
-  value,
-  onChange,
-  isGrid,
-}: ChipGroupProps<Value>): ReactNode {
+export function ChipGroup<Value>({ isGrid, ...choiceProps }: ChipGroupProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.target, isGrid && styles.gridCell]}
-          >
-            <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
-              <AppText variant="detailStrong" color={isSelected ? 'background' : 'text'}>
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...choiceProps}
+      style={styles.group}
+      optionStyle={[styles.target, isGrid && styles.gridCell]}
+    >
+      {(label, isSelected) => (
+        <View style={[styles.chip, { backgroundColor: isSelected ? colors.text : colors.surface }]}>
+          <AppText variant="detailStrong" color={isSelected ? 'background' : 'text'}>
+            {label}
+          </AppText>
+        </View>
+      )}
+    </RadioGroup>
   );
 }
 

@@ -2,51 +2,32 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../text/AppText';
 import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../theme';
-import { Touchable } from './Touchable';
-
-export interface ChoiceProps<Value> {
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
+import { RadioGroup, type ChoiceProps } from './RadioGroup';
 
 /** Keeps a word on one line when three segments share 320 points. */
 const MAX_TEXT_SCALE = 1.35;
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function SegmentedControl<Value>(choiceProps: ChoiceProps<Value>): ReactNode {
   const { colors } = useTheme();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      {...choiceProps}
       style={[styles.track, { backgroundColor: colors.surfaceRaised }]}
+      optionStyle={styles.target}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
+      {(label, isSelected) => (
+        <View style={[styles.segment, isSelected && { backgroundColor: colors.surfaceSelected }]}>
+          <AppText
+            variant={isSelected ? 'detailStrong' : 'detail'}
+            color={isSelected ? 'text' : 'textSecondary'}
+            align="center"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
           >
-            <View style={[styles.segment, isSelected && { backgroundColor: colors.surfaceSelected }]}>
-              <AppText
-                variant={isSelected ? 'detailStrong' : 'detail'}
-                color={isSelected ? 'text' : 'textSecondary'}
-                align="center"
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
-              >
-                {option.label}
-              </AppText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+            {label}
+          </AppText>
+        </View>
+      )}
+    </RadioGroup>
   );
 }
 

@@ -3,7 +3,7 @@ import type { EventSummary } from '../records';
 import { FORMULA_PATTERN } from './formulaEscaping';
 
 export const EXPORT_HEADERS = ['date', 'role', 'artists', 'venue', 'city', 'country', 'tour', 'note'];
-export const EXPORT_ARTIST_SEPARATOR = ' / ';
+const EXPORT_ARTIST_SEPARATOR = ' / ';
 
 const NEWLINE = '\r\n';
 

@@ -17,8 +17,8 @@ import { AppText } from '../../components/text/AppText';
 import { Icon } from '../../components/text/Icon';
 import { layoutStyles, spacing } from '../../components/theme';
 import { usePrice, useStoreActions } from '../../hooks/statistics/entitlement';
-import { BarChart } from './BarChart';
-import { TotalsCard } from './TotalsCard';
+import { BarChart } from './cards/BarChart';
+import { TotalsCard } from './cards/TotalsCard';
 
 const EXAMPLE_TOTALS = { eventCount: 275, artistCount: 188, venueCount: 74, cityCount: 29, countryCount: 11 };
 const EXAMPLE_BARS = [38, 43, 4, 7, 38, 46, 42, 57].map((value, index) => ({

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import type { Statistics } from '../../domain/statistics/statistics';
 import type { StatisticsFilter } from '../../domain/statistics/statisticsFilter';
-import { MonthChart, WeekdayChart, YearChart } from './ChartCards';
-import { BestRatedCard, MilestonesCard } from './HighlightCards';
-import { RankingCard } from './RankingCard';
-import { TotalsCard } from './TotalsCard';
-import { YearLinks } from './YearLinks';
+import { MonthChart, WeekdayChart, YearChart } from './cards/ChartCards';
+import { BestRatedCard, MilestonesCard } from './cards/HighlightCards';
+import { RankingCard } from './cards/RankingCard';
+import { TotalsCard } from './cards/TotalsCard';
+import { YearLinks } from './cards/YearLinks';
 
 export function StatisticsCards({
   statistics,

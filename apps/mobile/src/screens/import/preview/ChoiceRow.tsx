@@ -1,6 +1,6 @@
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import type { ReactNode } from 'react';
-import type { ChoiceProps } from '../../../components/controls/SegmentedControl';
+import type { ChoiceProps } from '../../../components/controls/RadioGroup';
 import { useActionMenu } from '../../../components/controls/useActionMenu';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Icon } from '../../../components/text/Icon';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { RankingRow } from '../../components/statistics/RankingRow';
-import type { RankingType } from '../../domain/statistics/rankings';
-import type { Statistics } from '../../domain/statistics/statistics';
-import type { StatisticsFilter } from '../../domain/statistics/statisticsFilter';
-import { useOpenEventSelection } from '../../hooks/statistics/statistics';
+import { RankingRow } from '../../../components/statistics/RankingRow';
+import type { RankingType } from '../../../domain/statistics/rankings';
+import type { Statistics } from '../../../domain/statistics/statistics';
+import type { StatisticsFilter } from '../../../domain/statistics/statisticsFilter';
+import { useOpenEventSelection } from '../../../hooks/statistics/statistics';
 import { StatisticsCard } from './StatisticsCard';
 
 const TOP_ENTRY_COUNT = 5;

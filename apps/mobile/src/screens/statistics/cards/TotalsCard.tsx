@@ -1,15 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BrandRings } from '../../components/art/BrandRings';
-import { TotalFigures } from '../../components/layout/Figures';
-import { AppText } from '../../components/text/AppText';
-import { Badge } from '../../components/text/Badge';
-import { layoutStyles, radii, spacing } from '../../components/theme';
-import { BRAND_COVER } from '../../domain/coverArt';
-import type { EventTotals } from '../../domain/events/eventRelations';
-import { pluralizeNoun } from '../../domain/formatter';
-import { useFormatter } from '../../hooks/useDependencies';
+import { BrandRings } from '../../../components/art/BrandRings';
+import { TotalFigures } from '../../../components/layout/Figures';
+import { AppText } from '../../../components/text/AppText';
+import { Badge } from '../../../components/text/Badge';
+import { layoutStyles, radii, spacing } from '../../../components/theme';
+import { BRAND_COVER } from '../../../domain/coverArt';
+import type { EventTotals } from '../../../domain/events/eventRelations';
+import { pluralizeNoun } from '../../../domain/formatter';
+import { useFormatter } from '../../../hooks/useDependencies';
 
 const { dark } = BRAND_COVER.palette;
 

@@ -1,9 +1,9 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Touchable } from '../../components/controls/Touchable';
-import { AppText } from '../../components/text/AppText';
-import { spacing, useTheme } from '../../components/theme';
-import { useFormatter } from '../../hooks/useDependencies';
+import { Touchable } from '../../../components/controls/Touchable';
+import { AppText } from '../../../components/text/AppText';
+import { spacing, useTheme } from '../../../components/theme';
+import { useFormatter } from '../../../hooks/useDependencies';
 
 export interface Bar {
   value: number;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/text/AppText';
-import { layoutStyles, spacing, useTheme } from '../../components/theme';
+import { AppText } from '../../../components/text/AppText';
+import { layoutStyles, spacing, useTheme } from '../../../components/theme';
 
 const HEIGHT = 26;
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
-import { RowCard } from '../../components/layout/Card';
-import { ListRow } from '../../components/layout/ListRow';
-import type { RoleFilter } from '../../domain/events/eventFilter';
-import type { YearSummary } from '../../domain/statistics/timeline';
-import { useOpenEventSelection } from '../../hooks/statistics/statistics';
-import { useFormatter } from '../../hooks/useDependencies';
+import { RowCard } from '../../../components/layout/Card';
+import { ListRow } from '../../../components/layout/ListRow';
+import type { RoleFilter } from '../../../domain/events/eventFilter';
+import type { YearSummary } from '../../../domain/statistics/timeline';
+import { useOpenEventSelection } from '../../../hooks/statistics/statistics';
+import { useFormatter } from '../../../hooks/useDependencies';
 
 interface YearLinksProps {
   summary: YearSummary;

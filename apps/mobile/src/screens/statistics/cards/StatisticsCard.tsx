@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextButton } from '../../components/controls/TextButton';
-import { Card } from '../../components/layout/Card';
-import { AppText } from '../../components/text/AppText';
-import { layoutStyles, MIN_TOUCH_SIZE, spacing } from '../../components/theme';
+import { TextButton } from '../../../components/controls/TextButton';
+import { Card } from '../../../components/layout/Card';
+import { AppText } from '../../../components/text/AppText';
+import { layoutStyles, MIN_TOUCH_SIZE, spacing } from '../../../components/theme';
 
 interface StatisticsCardProps {
   title: string;

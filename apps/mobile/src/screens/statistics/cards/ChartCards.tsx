@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import type { EventSummary } from '../../domain/records';
-import type { Statistics } from '../../domain/statistics/statistics';
-import type { YearSummary } from '../../domain/statistics/timeline';
-import { useOpenEventSelection } from '../../hooks/statistics/statistics';
-import { useFormatter } from '../../hooks/useDependencies';
+import type { EventSummary } from '../../../domain/records';
+import type { Statistics } from '../../../domain/statistics/statistics';
+import type { YearSummary } from '../../../domain/statistics/timeline';
+import { useOpenEventSelection } from '../../../hooks/statistics/statistics';
+import { useFormatter } from '../../../hooks/useDependencies';
 import { BarChart } from './BarChart';
 import { ChartOverview } from './ChartOverview';
 import { StatisticsCard } from './StatisticsCard';
