@@ -1,9 +1,19 @@
 import { listDeletedEvents, loadCatalog } from '../../../apps/mobile/src/database/records/catalogRepository';
-import { deleteEvent, getEventRow } from '../../../apps/mobile/src/database/records/eventRepository';
-import { deleteArtist, renameArtist } from '../../../apps/mobile/src/services/records/artistEditing';
+import {
+  deleteEvent,
+  getEventRow,
+  listEventRowsByArtist,
+  listEventRowsByVenue,
+} from '../../../apps/mobile/src/database/records/eventRepository';
+import { createEventDraft } from '../../../apps/mobile/src/domain/forms/eventForm';
+import {
+  deleteArtist,
+  mergeArtists,
+  renameArtist,
+} from '../../../apps/mobile/src/services/records/artistEditing';
 import { restoreEvent } from '../../../apps/mobile/src/services/records/restoreEvent';
 import { saveEvent } from '../../../apps/mobile/src/services/records/saveEvent';
-import { deleteVenue } from '../../../apps/mobile/src/services/records/venueEditing';
+import { deleteVenue, mergeVenues } from '../../../apps/mobile/src/services/records/venueEditing';
 import { buildEventDraft, buildVenueFields } from '../../../apps/mobile/test/support/builders';
 import { addDismissal, addManualPhoto, listLivePhotos, removePhoto } from '../support/testPhotos';
 
@@ -57,12 +67,8 @@ const createEvent = (simulation, device) =>
   saveDraft(simulation, device, buildEventDraft(pickReferences(simulation)));
 
 export const editRandomEvent = withRandomRecord('events', (simulation, device, event) => {
-  const hasReferences = event.artists.length > 0 && event.venue.id === event.venueId;
-  const references =
-    hasReferences && simulation.random.getFraction() < 0.6
-      ? { artistNames: event.artists.map((artist) => artist.name) }
-      : pickReferences(simulation);
-  return saveDraft(simulation, device, { ...event, ...references });
+  const references = simulation.random.getFraction() < 0.6 ? {} : pickReferences(simulation);
+  return saveDraft(simulation, device, { ...createEventDraft(event), ...references });
 });
 
 const deleteRandomEvent = withRandomRecord('events', async (simulation, device, event) => {
@@ -83,6 +89,22 @@ const renameRandomArtist = withRandomRecord('artists', ({ random }, device, { id
 );
 const deleteRandomArtist = withRandomRecord('artists', (_, device, { id }) => deleteArtist(device, id));
 const deleteRandomVenue = withRandomRecord('venues', (_, device, { id }) => deleteVenue(device, id));
+
+/** A merge is expected to rewrite each event of its source 1 ms after the version that the device has. */
+function createMergeAction(listName, listEventRows, mergeRecords) {
+  return withRandomRecord(listName, async ({ random, history }, device, source) => {
+    const targets = (await loadCatalog(device.database))[listName].filter(({ id }) => id !== source.id);
+    if (targets.length === 0) return;
+
+    for (const row of await listEventRows(device.database, source.id)) {
+      history.eventWrites.push({ ...row, updatedAt: new Date(Date.parse(row.updatedAt) + 1).toISOString() });
+    }
+    await mergeRecords(device, { source, sourceId: source.id, targetId: random.pickItem(targets).id });
+  });
+}
+
+const mergeRandomArtists = createMergeAction('artists', listEventRowsByArtist, mergeArtists);
+const mergeRandomVenues = createMergeAction('venues', listEventRowsByVenue, mergeVenues);
 
 const addPhoto = withRandomRecord('events', async ({ random, history }, device, event) => {
   const photo = await (random.getFraction() < 0.6
@@ -105,6 +127,8 @@ export const USER_ACTIONS = [
   [renameRandomArtist, 1],
   [deleteRandomArtist, 3],
   [deleteRandomVenue, 2],
+  [mergeRandomArtists, 1],
+  [mergeRandomVenues, 1],
   [addPhoto, 2],
   [removeRandomPhoto, 1],
 ];

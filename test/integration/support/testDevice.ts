@@ -1,6 +1,8 @@
 import { createHttpAccountApi } from '../../../apps/mobile/src/adapters/account/httpAccountApi';
 import { createHttpSyncApi } from '../../../apps/mobile/src/adapters/sync/httpSyncApi';
 import { loadCatalog } from '../../../apps/mobile/src/database/records/catalogRepository';
+import { deleteEvent } from '../../../apps/mobile/src/database/records/eventRepository';
+import { createEventDraft } from '../../../apps/mobile/src/domain/forms/eventForm';
 import { ApiError } from '../../../apps/mobile/src/domain/sync/apiError';
 import { storeSession } from '../../../apps/mobile/src/services/account/sessionStorage';
 import { openOwnerDatabase } from '../../../apps/mobile/src/services/openOwnerDatabase';
@@ -95,8 +97,16 @@ export async function listEvents(device) {
   return (await loadCatalog(device.database)).events;
 }
 
+/** Saves `changes` in an editor that was opened on `openedEvent`. */
+export async function saveOpenedEvent(device, openedEvent, changes) {
+  return (await saveEvent(device, { ...createEventDraft(openedEvent), ...changes })).event;
+}
+
 export async function editEvent(device, eventId, changes) {
   const event = (await listEvents(device)).find(({ id }) => id === eventId);
-  const artistNames = event.artists.map((artist) => artist.name);
-  return (await saveEvent(device, { ...event, artistNames, ...changes })).event;
+  return saveOpenedEvent(device, event, changes);
+}
+
+export function removeEvent({ database, clock }, eventId) {
+  return deleteEvent(database, eventId, clock.getNow().toISOString());
 }

@@ -19,3 +19,8 @@ export function applyRowChanges<Row extends SyncColumns>(
     syncState: row.syncState === 'local' ? 'local' : 'pending',
   };
 }
+
+/** Skip a write without changes: its new `updatedAt` would override another device's edit. */
+export function hasRowChanges<Row extends SyncColumns>(row: Row, changes: Partial<NoInfer<Row>>): boolean {
+  return (Object.keys(changes) as (keyof Row)[]).some((column) => changes[column] !== row[column]);
+}

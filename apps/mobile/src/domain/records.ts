@@ -71,9 +71,10 @@ export interface EventSummary extends ConcertEvent {
   venue: Venue;
 }
 
-/** The input of `saveEvent`. Without `id`, it creates an event. */
+/** The input of `saveEvent`. Without `openedEvent`, it creates an event. */
 export interface EventDraft extends EventFields {
-  id?: EventId;
+  /** The event as it was when the editor opened. Only the differences from it are written. */
+  openedEvent?: EventSummary;
   artistNames: string[];
   venue: VenueDraft;
 }

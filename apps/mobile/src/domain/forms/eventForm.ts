@@ -32,7 +32,7 @@ export interface EventFormValues {
 }
 
 export function createEventDraft(event: EventSummary): EventDraft {
-  return { ...event, artistNames: event.artists.map((artist) => artist.name) };
+  return { ...event, openedEvent: event, artistNames: event.artists.map((artist) => artist.name) };
 }
 
 /** The next date of a tour: the same artists, role and tour on the following day. */

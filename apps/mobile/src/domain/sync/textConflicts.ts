@@ -20,16 +20,16 @@ export interface TextConflict {
 
 export type ConflictChoice = 'keepCurrent' | 'useOther' | 'keepBoth';
 
-/** Returns the non-empty texts of `loser` that differ from both `winner` and `syncedTexts`. */
+/** Returns the non-empty texts of `discardedVersion` that differ from both `keptVersion` and `baseVersion`. */
 export function findDiscardedTexts(
-  winner: EventTexts & { id: EventId },
-  loser: EventTexts,
-  syncedTexts?: EventTexts,
+  keptVersion: EventTexts & { id: EventId },
+  discardedVersion: EventTexts,
+  baseVersion?: EventTexts,
 ): TextConflict[] {
   return TEXT_FIELDS.flatMap((field) => {
-    const otherText = loser[field];
-    if (!otherText || otherText === winner[field] || otherText === syncedTexts?.[field]) return [];
-    return { eventId: winner.id, field, otherText };
+    const otherText = discardedVersion[field];
+    if (!otherText || otherText === keptVersion[field] || otherText === baseVersion?.[field]) return [];
+    return { eventId: keptVersion.id, field, otherText };
   });
 }
 

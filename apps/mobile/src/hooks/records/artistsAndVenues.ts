@@ -7,7 +7,7 @@ import {
   renameArtist,
   type RenameArtistResult,
 } from '../../services/records/artistEditing';
-import { deleteVenue, mergeVenues, updateVenue } from '../../services/records/venueEditing';
+import { deleteVenue, mergeVenues, updateVenue, type VenueEdit } from '../../services/records/venueEditing';
 import type { Mutation } from '../queryClient';
 import { useFormatter } from '../useDependencies';
 import { useServiceContext } from '../useServiceContext';
@@ -26,12 +26,12 @@ export function useRenameArtist(): Mutation<Artist, RenameArtistResult> {
   });
 }
 
-export function useUpdateVenue(): Mutation<Venue> {
+export function useUpdateVenue(): Mutation<VenueEdit> {
   const context = useServiceContext();
   const { reloadCatalog } = useCatalogCache();
   return useMutation({
     mutationKey: recordKeys.all,
-    mutationFn: (venue) => updateVenue(context, venue),
+    mutationFn: (edit) => updateVenue(context, edit),
     onSuccess: reloadCatalog,
     meta: { errorMessage: SAVE_ERROR_MESSAGE },
   });

@@ -25,9 +25,11 @@ export function useSaveEvent(): Mutation<EventDraft, SaveEventResult> {
   return useMutation({
     mutationKey: saveEventKey,
     mutationFn: (draft) => saveEvent(context, draft),
-    onSuccess({ event, isVenueUpdated }) {
+    onSuccess({ event, isReloadRequired }) {
       context.haptics.playEffect('success');
-      return isVenueUpdated ? reloadCatalog() : patchCatalog((catalog) => upsertCatalogEvent(catalog, event));
+      return isReloadRequired
+        ? reloadCatalog()
+        : patchCatalog((catalog) => upsertCatalogEvent(catalog, event));
     },
     meta: { errorMessage: 'Couldn’t save this concert. What you entered is still here, so try again.' },
   });

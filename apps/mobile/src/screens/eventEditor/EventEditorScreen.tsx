@@ -50,6 +50,7 @@ function EventForm({
   catalog,
 }: ScreenProps<'EventEditor'> & { catalog: Catalog }): ReactNode {
   const { draft, notice, isDetailSkipped, selectedVenue } = route.params ?? {};
+  const openedEvent = draft?.openedEvent;
   const today = useToday();
   const saveEvent = useSaveEvent();
   const [defaultValues] = useState(() =>
@@ -57,7 +58,7 @@ function EventForm({
   );
   const form = useForm<EventFormValues>({
     defaultValues,
-    resolver: yupResolver(createEventFormSchema(today)),
+    resolver: yupResolver(createEventFormSchema(today, openedEvent)),
   });
   const { control, setValue, handleSubmit, formState } = form;
   const [role, venue] = useWatch({ control, name: ['role', 'venue'] });
@@ -69,7 +70,7 @@ function EventForm({
   }, [selectedVenue, setValue]);
 
   async function saveForm(values: EventFormValues): Promise<void> {
-    const { event } = await saveEvent.mutateAsync({ ...parseEventForm(values), id: draft?.id });
+    const { event } = await saveEvent.mutateAsync({ ...parseEventForm(values), openedEvent });
     markSaved();
     Keyboard.dismiss();
     navigation.goBack();
@@ -79,7 +80,7 @@ function EventForm({
   return (
     <FormProvider {...form}>
       <SheetHeader
-        title={draft?.id ? 'Edit concert' : 'New concert'}
+        title={openedEvent ? 'Edit concert' : 'New concert'}
         action={{ label: 'Save', onPress: () => submitOnce(handleSubmit(saveForm, reportUnfocusableError)) }}
       />
       <FormScreen>

@@ -41,7 +41,9 @@ export function VenueEditorScreen({ navigation, route }: ScreenProps<'VenueEdito
   const { submitOnce, markSaved } = useEditorGuard(form.formState.isDirty);
 
   async function storeVenue(venue: Venue): Promise<void> {
-    await updateVenue.mutateAsync(venue);
+    // The form rounds coordinates, which must not count as an edit.
+    const openedVenue = parseVenueForm(createVenueFormValues(original), original);
+    await updateVenue.mutateAsync({ venue, openedVenue });
     markSaved();
     navigation.goBack();
   }

@@ -40,7 +40,7 @@ export function mergeArtists(
   return database.transaction().execute(async (transaction) => {
     const eventRows = (await listEventRowsByArtist(transaction, sourceId)).map((row) => {
       const artistIds = parseArtistIds(row).map((artistId) => (artistId === sourceId ? targetId : artistId));
-      return changeEventReferences(row, { artistIds: serializeArtistIds(artistIds) }, now);
+      return changeEventReferences(row, { artistIds: serializeArtistIds(artistIds) });
     });
     const sourceRow = await getArtistRow(transaction, sourceId);
     await upsertRows(transaction, 'events', eventRows);

@@ -1,6 +1,5 @@
 import type { EventRow } from '../../database/schema';
 import { applyRowChanges } from '../../database/syncColumns';
-import type { IsoDateTime } from '../../domain/records';
 
 /** The outcome of deleting an artist or a venue. */
 export type DeleteResult = { status: 'deleted' } | { status: 'referenced'; eventCount: number };
@@ -9,11 +8,13 @@ export function countLiveEvents(eventRows: readonly EventRow[]): number {
   return eventRows.filter((row) => row.deleted === 0).length;
 }
 
-/** The `updatedAt` of a deleted event starts its retention period, so it advances by only 1 ms. */
+/**
+ * Advances `updatedAt` by only 1 ms, so that another device's edit or deletion of the event takes precedence,
+ * and a deleted event's retention period does not restart.
+ */
 export function changeEventReferences(
   eventRow: EventRow,
   references: Partial<Pick<EventRow, 'artistIds' | 'venueId'>>,
-  now: IsoDateTime,
 ): EventRow {
-  return applyRowChanges(eventRow, references, eventRow.deleted ? eventRow.updatedAt : now);
+  return applyRowChanges(eventRow, references, eventRow.updatedAt);
 }

@@ -4,8 +4,10 @@ import { getEventRow, parseArtistIds, serializeArtistIds } from '../../database/
 import { findLiveDuplicateVenue, findVenueRow } from '../../database/records/venueRepository';
 import type { Database } from '../../database/schema';
 import { applyRowChanges } from '../../database/syncColumns';
-import type { ArtistId, EventId, IsoDateTime, VenueId } from '../../domain/records';
+import type { ArtistId, ConcertEvent, EventId, IsoDateTime, VenueId } from '../../domain/records';
 import type { WriteContext } from '../serviceContext';
+
+type EventReferences = Pick<ConcertEvent, 'artistIds' | 'venueId'>;
 
 async function restoreArtist(database: Database, artistId: ArtistId, now: IsoDateTime): Promise<ArtistId> {
   const [artistRow] = await listArtistRows(database, [artistId]);
@@ -17,7 +19,7 @@ async function restoreArtist(database: Database, artistId: ArtistId, now: IsoDat
   return artistId;
 }
 
-async function restoreVenue(database: Database, venueId: VenueId, now: IsoDateTime): Promise<VenueId> {
+export async function restoreVenue(database: Database, venueId: VenueId, now: IsoDateTime): Promise<VenueId> {
   const venueRow = await findVenueRow(database, venueId);
   if (!venueRow?.deleted) return venueId;
 
@@ -27,15 +29,24 @@ async function restoreVenue(database: Database, venueId: VenueId, now: IsoDateTi
   return venueId;
 }
 
-/** Undeletes an event. A deleted artist or venue is restored with it, unless a live duplicate exists. */
+/** Undeletes each deleted artist or venue, or substitutes its live duplicate. An undelivered id stays. */
+export async function restoreReferences(
+  database: Database,
+  references: EventReferences,
+  now: IsoDateTime,
+): Promise<EventReferences> {
+  const artistIds: ArtistId[] = [];
+  for (const artistId of references.artistIds) artistIds.push(await restoreArtist(database, artistId, now));
+  return { artistIds, venueId: await restoreVenue(database, references.venueId, now) };
+}
+
+/** Undeletes an event together with its artists and venue. */
 export function restoreEvent({ database, clock }: WriteContext, eventId: EventId): Promise<void> {
   const now = clock.getNow().toISOString();
   return database.transaction().execute(async (transaction) => {
     const eventRow = await getEventRow(transaction, eventId);
-    const venueId = await restoreVenue(transaction, eventRow.venueId, now);
-    const artistIds: ArtistId[] = [];
-    for (const artistId of parseArtistIds(eventRow))
-      artistIds.push(await restoreArtist(transaction, artistId, now));
+    const references = { artistIds: parseArtistIds(eventRow), venueId: eventRow.venueId };
+    const { artistIds, venueId } = await restoreReferences(transaction, references, now);
 
     await upsertRows(transaction, 'events', [
       applyRowChanges(eventRow, { deleted: 0, venueId, artistIds: serializeArtistIds(artistIds) }, now),

@@ -1,76 +1,106 @@
 import { upsertRows } from '../../database/bulkStatements';
-import { createArtistRow, listLiveArtistsByName } from '../../database/records/artistRepository';
+import { listLiveArtistsByName } from '../../database/records/artistRepository';
 import { loadEventSummaries } from '../../database/records/catalogRepository';
-import { createEventRow, getEventColumns, getEventRow } from '../../database/records/eventRepository';
-import { createVenueRow, findLiveDuplicateVenue, findVenueRow } from '../../database/records/venueRepository';
-import { applyRowChanges } from '../../database/syncColumns';
-import type { ArtistId, EventDraft, EventSummary, VenueDraft, VenueId } from '../../domain/records';
-import { deduplicateNames, getNameKey } from '../../domain/text';
-import { mergeVenuePosition } from '../../domain/venues/venueIdentity';
+import {
+  createEventRow,
+  getEventColumns,
+  getEventRow,
+  parseArtistIds,
+} from '../../database/records/eventRepository';
+import type { EventRow } from '../../database/schema';
+import { applyRowChanges, hasRowChanges } from '../../database/syncColumns';
+import { normalizeEventFields } from '../../domain/events/eventFields';
+import type { ArtistId, EventDraft, EventSummary } from '../../domain/records';
+import { findDiscardedTexts } from '../../domain/sync/textConflicts';
+import { mergeEditedArtistIds, mergeEditedFields } from '../../domain/sync/threeWayMerge';
+import { getNameKey } from '../../domain/text';
 import type { WriteContext } from '../serviceContext';
+import { resolveArtistIds, resolveVenue } from './resolveReferences';
+import { restoreReferences } from './restoreEvent';
 
 export interface SaveEventResult {
   event: EventSummary;
-  /** True if a stored venue received a more precise position, which affects its other events. */
-  isVenueUpdated: boolean;
+  /** True if `event` is not enough to update a cache: its venue changed or is undelivered, or a text conflicts. */
+  isReloadRequired: boolean;
 }
 
-async function resolveArtistIds(context: WriteContext, artistNames: string[]): Promise<ArtistId[]> {
-  const { database, clock, generateId } = context;
-  const now = clock.getNow().toISOString();
-  const storedRows = await listLiveArtistsByName(database, artistNames);
-  const storedRowsByKey = new Map(storedRows.map((row) => [row.nameKey, row]));
+interface EventWrite extends Pick<SaveEventResult, 'isReloadRequired'> {
+  eventRow: EventRow;
+}
 
-  const rows = deduplicateNames(artistNames).map(
-    (name) => storedRowsByKey.get(getNameKey(name)) ?? createArtistRow(generateId(), name, now),
+async function insertEvent(context: WriteContext, draft: EventDraft): Promise<EventWrite> {
+  const artistIds = await resolveArtistIds(context, draft.artistNames);
+  const { venueId, isVenueUpdated } = await resolveVenue(context, draft.venue);
+  const now = context.clock.getNow().toISOString();
+  const eventRow = createEventRow(context.generateId(), { ...draft, artistIds, venueId }, now);
+  await upsertRows(context.database, 'events', [eventRow]);
+  return { eventRow, isReloadRequired: isVenueUpdated };
+}
+
+async function resolveEditedArtistIds(
+  context: WriteContext,
+  { artistNames }: EventDraft,
+  openedEvent: EventSummary,
+  storedIds: ArtistId[],
+): Promise<ArtistId[]> {
+  // Since the editor opened, sync may have renamed an artist or replaced it with its duplicate.
+  const liveRows = await listLiveArtistsByName(
+    context.database,
+    openedEvent.artists.map(({ name }) => name),
   );
-  const newRows = rows.filter((row) => !storedRowsByKey.has(row.nameKey));
-  await upsertRows(database, 'artists', newRows);
-  return rows.map((row) => row.id);
+  const openedArtists = openedEvent.artists.map((artist) => {
+    if (storedIds.includes(artist.id)) return artist;
+    return liveRows.find((row) => row.nameKey === getNameKey(artist.name)) ?? artist;
+  });
+  return mergeEditedArtistIds({
+    opened: openedArtists.map((artist) => artist.id),
+    edited: await resolveArtistIds(context, artistNames, openedArtists),
+    stored: storedIds,
+  });
 }
 
-async function resolveVenue(
-  { database, clock, generateId }: WriteContext,
-  venue: VenueDraft,
-): Promise<{ venueId: VenueId; isVenueUpdated: boolean }> {
-  const selectedRow = venue.id === undefined ? undefined : await findVenueRow(database, venue.id);
-  if (selectedRow?.deleted === 0) return { venueId: selectedRow.id, isVenueUpdated: false };
-
+async function updateEvent(
+  context: WriteContext,
+  draft: EventDraft,
+  openedEvent: EventSummary,
+): Promise<EventWrite> {
+  const { database, clock } = context;
   const now = clock.getNow().toISOString();
-  const duplicateRow = await findLiveDuplicateVenue(database, venue);
-  if (!duplicateRow) {
-    const newRow = createVenueRow(generateId(), venue, now);
-    await upsertRows(database, 'venues', [newRow]);
-    return { venueId: newRow.id, isVenueUpdated: false };
-  }
+  const storedRow = await getEventRow(database, openedEvent.id);
 
-  const mergedRow = mergeVenuePosition(duplicateRow, venue);
-  const isVenueUpdated = mergedRow !== duplicateRow;
-  if (isVenueUpdated) await upsertRows(database, 'venues', [applyRowChanges(duplicateRow, mergedRow, now)]);
-  return { venueId: duplicateRow.id, isVenueUpdated };
+  const fields = mergeEditedFields(
+    {
+      opened: normalizeEventFields(openedEvent),
+      edited: normalizeEventFields(draft),
+      stored: normalizeEventFields({ ...storedRow, cancelled: storedRow.cancelled === 1 }),
+    },
+    ['date', 'endDate'],
+  );
+  const artistIds = await resolveEditedArtistIds(context, draft, openedEvent, parseArtistIds(storedRow));
+  const { venueId, isVenueUpdated } =
+    draft.venue.id === openedEvent.venue.id
+      ? { venueId: storedRow.venueId, isVenueUpdated: false }
+      : await resolveVenue(context, draft.venue);
+  const references = await restoreReferences(database, { artistIds, venueId }, now);
+
+  const changes = { ...getEventColumns({ ...fields, ...references }), deleted: 0 as const };
+  const eventRow = hasRowChanges(storedRow, changes) ? applyRowChanges(storedRow, changes, now) : storedRow;
+  const conflicts = findDiscardedTexts(eventRow, storedRow, openedEvent);
+  await upsertRows(database, 'events', [eventRow]);
+  await upsertRows(database, 'textConflicts', conflicts);
+  return { eventRow, isReloadRequired: isVenueUpdated || conflicts.length > 0 };
 }
 
 /** Stores `draft` together with its new artists and venue in one transaction. */
 export function saveEvent(context: WriteContext, draft: EventDraft): Promise<SaveEventResult> {
   return context.database.transaction().execute(async (transaction) => {
     const transactionContext = { ...context, database: transaction };
-    const artistIds = await resolveArtistIds(transactionContext, draft.artistNames);
-    const { venueId, isVenueUpdated } = await resolveVenue(transactionContext, draft.venue);
-
-    const now = context.clock.getNow().toISOString();
-    const content = { ...draft, artistIds, venueId };
-    const eventRow =
-      draft.id === undefined
-        ? createEventRow(context.generateId(), content, now)
-        : applyRowChanges(
-            await getEventRow(transaction, draft.id),
-            { ...getEventColumns(content), deleted: 0 },
-            now,
-          );
-    await upsertRows(transaction, 'events', [eventRow]);
+    const { eventRow, isReloadRequired } = draft.openedEvent
+      ? await updateEvent(transactionContext, draft, draft.openedEvent)
+      : await insertEvent(transactionContext, draft);
 
     const [event] = await loadEventSummaries(transaction, [eventRow]);
     if (!event) throw new Error(`No event summary for eventId=${eventRow.id}`);
-    return { event, isVenueUpdated };
+    return { event, isReloadRequired: isReloadRequired || event.venue.id !== event.venueId };
   });
 }

@@ -1,17 +1,45 @@
 import { upsertRows } from '../../database/bulkStatements';
 import { listEventRowsByVenue } from '../../database/records/eventRepository';
 import { getVenueColumns, getVenueRow } from '../../database/records/venueRepository';
-import { applyRowChanges } from '../../database/syncColumns';
-import type { Venue, VenueId } from '../../domain/records';
-import { mergeVenuePosition } from '../../domain/venues/venueIdentity';
+import type { Database, VenueRow } from '../../database/schema';
+import { applyRowChanges, hasRowChanges } from '../../database/syncColumns';
+import type { IsoDateTime, Venue, VenueFields, VenueId } from '../../domain/records';
+import { mergeEditedFields } from '../../domain/sync/threeWayMerge';
+import { mergeVenuePosition, normalizeVenueFields } from '../../domain/venues/venueIdentity';
 import type { WriteContext } from '../serviceContext';
 import { changeEventReferences, countLiveEvents, type DeleteResult } from './eventReferences';
+import { restoreVenue } from './restoreEvent';
 
-export function updateVenue({ database, clock }: WriteContext, venue: Venue): Promise<void> {
+async function writeVenueFields(
+  database: Database,
+  venueRow: VenueRow,
+  fields: VenueFields,
+  now: IsoDateTime,
+): Promise<void> {
+  const changes = getVenueColumns(fields);
+  if (!hasRowChanges(venueRow, changes)) return;
+  await upsertRows(database, 'venues', [applyRowChanges(venueRow, changes, now)]);
+}
+
+export interface VenueEdit {
+  venue: Venue;
+  /** The values that the editor opened with. Only the differences from them are written. */
+  openedVenue: VenueFields;
+}
+
+/** If sync has deleted the venue since the editor opened, the edit restores it or goes to its duplicate. */
+export function updateVenue(
+  { database, clock }: WriteContext,
+  { venue, openedVenue }: VenueEdit,
+): Promise<void> {
   const now = clock.getNow().toISOString();
   return database.transaction().execute(async (transaction) => {
-    const venueRow = await getVenueRow(transaction, venue.id);
-    await upsertRows(transaction, 'venues', [applyRowChanges(venueRow, getVenueColumns(venue), now)]);
+    const storedRow = await getVenueRow(transaction, await restoreVenue(transaction, venue.id, now));
+    const fields = mergeEditedFields<VenueFields>(
+      { opened: normalizeVenueFields(openedVenue), edited: normalizeVenueFields(venue), stored: storedRow },
+      ['lat', 'lng', 'locationPrecision', 'providerPlaceId'],
+    );
+    await writeVenueFields(transaction, storedRow, fields, now);
   });
 }
 
@@ -26,7 +54,7 @@ export function mergeVenues(
   const now = clock.getNow().toISOString();
   return database.transaction().execute(async (transaction) => {
     const eventRows = (await listEventRowsByVenue(transaction, source.id)).map((row) =>
-      changeEventReferences(row, { venueId: targetId }, now),
+      changeEventReferences(row, { venueId: targetId }),
     );
     const sourceRow = await getVenueRow(transaction, source.id);
     const targetRow = await getVenueRow(transaction, targetId);
@@ -36,10 +64,8 @@ export function mergeVenues(
       countryCode: targetRow.countryCode ?? source.countryCode,
     };
     await upsertRows(transaction, 'events', eventRows);
-    await upsertRows(transaction, 'venues', [
-      applyRowChanges(sourceRow, { deleted: 1 }, now),
-      applyRowChanges(targetRow, mergedRow, now),
-    ]);
+    await upsertRows(transaction, 'venues', [applyRowChanges(sourceRow, { deleted: 1 }, now)]);
+    await writeVenueFields(transaction, targetRow, mergedRow, now);
   });
 }
 

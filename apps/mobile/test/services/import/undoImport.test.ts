@@ -1,4 +1,5 @@
 import { loadCatalog } from '../../../src/database/records/catalogRepository';
+import { createEventDraft } from '../../../src/domain/forms/eventForm';
 import { getInitialSyncColumns } from '../../../src/database/syncColumns';
 import { undoImport } from '../../../src/services/import/undoImport';
 import { TEST_TIMESTAMP } from '../../support/builders';
@@ -20,11 +21,7 @@ beforeEach(async () => {
 
 async function editEvent(eventId, changes) {
   const event = (await loadCatalog(context.database)).events.find(({ id }) => id === eventId);
-  await insertTestEvent(context, {
-    ...event,
-    artistNames: event.artists.map((artist) => artist.name),
-    ...changes,
-  });
+  await insertTestEvent(context, { ...createEventDraft(event), ...changes });
 }
 
 test('undo restores the previous catalog', async () => {

@@ -78,7 +78,7 @@ test('an edit advances updatedAt when the clock has moved backwards', async () =
   const event = await insertTestEvent(context);
   context.clock.advanceTime(-60_000);
 
-  const editedEvent = await insertTestEvent(context, { id: event.id });
+  const editedEvent = await insertTestEvent(context, { openedEvent: event, rating: 5 });
 
   expect(Date.parse(editedEvent.updatedAt)).toBe(Date.parse(event.updatedAt) + 1);
 });

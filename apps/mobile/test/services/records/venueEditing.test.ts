@@ -17,7 +17,7 @@ beforeEach(async () => {
 test('an edit of a synced venue is marked for the next push', async () => {
   await context.database.updateTable('venues').set({ syncState: 'synced' }).execute();
 
-  await updateVenue(context, { ...hall, name: ' Dock ' });
+  await updateVenue(context, { venue: { ...hall, name: ' Dock ' }, openedVenue: hall });
 
   expect(await getVenueRow(context.database, hall.id)).toMatchObject({
     name: 'Dock',
