@@ -77,10 +77,16 @@ const createInitialSchema: Migration = [
     localAssetId TEXT NOT NULL,
     photoId TEXT NOT NULL,
     takenAt TEXT NOT NULL,
+    fileName TEXT NOT NULL,
     distanceKm REAL NOT NULL,
     PRIMARY KEY (eventId, localAssetId)
   ) STRICT, WITHOUT ROWID`,
-  'CREATE TABLE assetLocations (localAssetId TEXT PRIMARY KEY, lat REAL, lng REAL) STRICT, WITHOUT ROWID',
+  `CREATE TABLE assetLocations (
+    localAssetId TEXT PRIMARY KEY,
+    modifiedAtMs REAL NOT NULL,
+    lat REAL,
+    lng REAL
+  ) STRICT, WITHOUT ROWID`,
   'CREATE TABLE calendarEntries (eventId TEXT PRIMARY KEY, calendarEventId TEXT NOT NULL) STRICT, WITHOUT ROWID',
   'CREATE TABLE syncedTexts (id TEXT PRIMARY KEY, note TEXT, setlist TEXT) STRICT',
   `CREATE TABLE textConflicts (

@@ -63,11 +63,14 @@ export interface PhotoMatchRow {
   localAssetId: string;
   photoId: PhotoId;
   takenAt: IsoDateTime;
+  fileName: string;
   distanceKm: number;
 }
 
 export interface AssetLocationRow {
   localAssetId: string;
+  /** The version of the asset that the location was read from. */
+  modifiedAtMs: number;
   lat: number | null;
   lng: number | null;
 }

@@ -5,7 +5,7 @@ import type { ServiceContext } from '../serviceContext';
 
 export type MatchContext = Pick<ServiceContext, 'database' | 'photoLibrary'>;
 
-/** Returns locations by asset id. It reads from the library only those that the database has not cached. */
+/** Returns locations by asset id. It reads from the library only assets that are new or modified. */
 export async function loadAssetLocations(
   { database, photoLibrary }: MatchContext,
   assets: readonly LibraryAsset[],
@@ -19,13 +19,13 @@ export async function loadAssetLocations(
   const rowsByAssetId = new Map(cachedRows.map((row) => [row.localAssetId, row]));
   const newRows: AssetLocationRow[] = [];
 
-  for (const { localAssetId } of assets) {
-    if (rowsByAssetId.has(localAssetId)) continue;
-    // An unreadable asset stays out of the cache, so that the next run reads it again.
+  for (const { localAssetId, modifiedAtMs } of assets) {
+    if (rowsByAssetId.get(localAssetId)?.modifiedAtMs === modifiedAtMs) continue;
+    // An unreadable asset leaves the cache unchanged, so that the next run reads it again.
     const location = await photoLibrary.readAssetLocation(localAssetId).catch(() => undefined);
     if (location === undefined) continue;
 
-    const row = { localAssetId, lat: location?.lat ?? null, lng: location?.lng ?? null };
+    const row = { localAssetId, modifiedAtMs, lat: location?.lat ?? null, lng: location?.lng ?? null };
     rowsByAssetId.set(localAssetId, row);
     newRows.push(row);
   }

@@ -41,10 +41,11 @@ async function findNearbyAssets(
 }
 
 function createMatchRow(eventId: EventId, asset: NearbyAsset): PhotoMatchRow {
-  const { localAssetId, takenAtMs, distanceKm } = asset;
+  const { localAssetId, takenAtMs, fileName, distanceKm } = asset;
   return {
     eventId,
     localAssetId,
+    fileName,
     distanceKm,
     photoId: getAutoPhotoId(eventId, asset),
     takenAt: new Date(takenAtMs).toISOString(),

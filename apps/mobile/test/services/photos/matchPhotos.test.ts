@@ -126,3 +126,12 @@ test('a repeated run reports no change', async () => {
   expect(await matchPhotos(context, [EVENT], DEFAULT_SETTINGS)).toBe(true);
   expect(await matchPhotos(context, [EVENT], DEFAULT_SETTINGS)).toBe(false);
 });
+
+test('a location that is added to a photo later is read', async () => {
+  const context = await createPhotoContext([buildAsset('photo', { lat: null })]);
+  await matchEvent(context);
+
+  context.photoLibrary.assets.setValue([{ ...buildAsset('photo'), modifiedAtMs: Date.parse('2024-01-01') }]);
+
+  expect(await matchEvent(context)).toEqual(['photo']);
+});
