@@ -1,10 +1,18 @@
-import { deleteAccount } from '../../../apps/mobile/src/services/account/deleteAccount';
+import { loadCatalog } from '../../../apps/mobile/src/database/records/catalogRepository';
+import { signOut } from '../../../apps/mobile/src/services/account/authentication';
+import {
+  deleteAccount,
+  finishAccountDeletion,
+} from '../../../apps/mobile/src/services/account/deleteAccount';
 import { restoreAccount } from '../../../apps/mobile/src/services/account/sessionStorage';
 import { insertTestEvent } from '../../../apps/mobile/test/support/testContext';
 import { dumpDatabase, setUpTestServer } from '../../../apps/server/test/support/testServer';
 import {
+  createUnreachableError,
   dropNextResponse,
+  interceptNextRequest,
   listEvents,
+  openAccount,
   openSignedOutDatabase,
   signInTwoDevices,
   syncDevices,
@@ -80,9 +88,69 @@ test('a deletion whose response is lost can be repeated', async () => {
 
 test('another device can keep its records after the deletion', async () => {
   await deleteAccount(phone, phone.scheduler, { keepRecords: false });
-  expect(await tablet.scheduler.syncNow()).toBe('sessionExpired');
+  expect(await tablet.scheduler.syncNow()).toBe('accountDeleted');
 
   await deleteAccount(tablet, tablet.scheduler, { keepRecords: true });
 
   await expectRecordsKept(tablet);
+});
+
+test('another device still reports the deletion after an offline restart', async () => {
+  await deleteAccount(phone, phone.scheduler, { keepRecords: false });
+  await tablet.scheduler.syncNow();
+  tablet.network.isOnline = false;
+
+  const { scheduler } = await openAccount(tablet, tablet.account);
+  await scheduler.syncNow();
+
+  expect(scheduler.getSnapshot().isAccountDeleted).toBe(true);
+});
+
+test('a device that has not seen the deletion stays signed in instead of hiding its records', async () => {
+  await deleteAccount(phone, phone.scheduler, { keepRecords: false });
+
+  expect(await signOut(tablet)).toEqual({ status: 'accountDeleted' });
+  expect(await restoreAccount(tablet)).toEqual(tablet.account);
+});
+
+test('a failed request leaves no copy in the signed-out database', async () => {
+  interceptNextRequest(phone, 'deleteAccount', () => Promise.reject(createUnreachableError()));
+
+  await deleteAccount(phone, phone.scheduler, { keepRecords: true });
+
+  expect(await listEvents(await openSignedOutDatabase(phone))).toEqual([]);
+});
+
+describe.each(['copyFile', 'deleteFile'])('after keeping the records crashed at %s', (methodName) => {
+  beforeEach(async () => {
+    const photoFileStore = {
+      ...phone.photoFileStore,
+      async [methodName](...parameters) {
+        await phone.photoFileStore[methodName](...parameters);
+        throw new Error('crash');
+      },
+    };
+    const deletion = deleteAccount({ ...phone, photoFileStore }, phone.scheduler, { keepRecords: true });
+    await expect(deletion).rejects.toThrow('crash');
+  });
+
+  test('keeping them again loses nothing', async () => {
+    await finishAccountDeletion(phone, phone.scheduler, { keepRecords: true });
+
+    await expectRecordsKept(phone);
+  });
+
+  test('erasing them leaves only what was logged without the account', async () => {
+    const signedOutPhone = await openSignedOutDatabase(phone);
+    const ownEvent = await insertTestEvent(signedOutPhone, { artistNames: ['Ferro'] });
+
+    await finishAccountDeletion(phone, phone.scheduler, { keepRecords: false });
+
+    expect(await loadCatalog(signedOutPhone.database)).toEqual({
+      events: [ownEvent],
+      artists: ownEvent.artists,
+      venues: [ownEvent.venue],
+    });
+    expect(listFilePaths(phone)).toEqual([]);
+  });
 });

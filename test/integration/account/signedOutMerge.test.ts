@@ -48,17 +48,17 @@ test('without a merge, the signed-out records stay on the device and out of the 
 });
 
 test('a merge moves events and photos into the account', async () => {
-  await mergeSignedOutDatabase(phone);
+  await mergeSignedOutDatabase(phone, phone.scheduler);
 
   await expectRecordsMovedToAccount();
 });
 
 test('a merge that fails while copying can be repeated', async () => {
   const removeFault = await injectInsertFault(phone.database, 'photos');
-  await expect(mergeSignedOutDatabase(phone)).rejects.toThrow('disk full');
+  await expect(mergeSignedOutDatabase(phone, phone.scheduler)).rejects.toThrow('disk full');
   await removeFault();
 
-  await mergeSignedOutDatabase(phone);
+  await mergeSignedOutDatabase(phone, phone.scheduler);
 
   await expectRecordsMovedToAccount();
 });
@@ -67,19 +67,22 @@ test('a merge that fails after deleting a signed-out file can be repeated', asyn
   const deleteFile = (filePath) =>
     phone.photoFileStore.deleteFile(filePath).then(() => Promise.reject(new Error('crash')));
   await expect(
-    mergeSignedOutDatabase({ ...phone, photoFileStore: { ...phone.photoFileStore, deleteFile } }),
+    mergeSignedOutDatabase(
+      { ...phone, photoFileStore: { ...phone.photoFileStore, deleteFile } },
+      phone.scheduler,
+    ),
   ).rejects.toThrow('crash');
 
-  await mergeSignedOutDatabase(phone);
+  await mergeSignedOutDatabase(phone, phone.scheduler);
 
   await expectRecordsMovedToAccount();
 });
 
 test("the sync after a merge unites its artists and venues with the account's", async () => {
-  await insertTestEvent(phone);
+  await insertTestEvent(phone, { date: '2024-02-01' });
   await syncDevices(phone);
 
-  await mergeSignedOutDatabase(phone);
+  await mergeSignedOutDatabase(phone, phone.scheduler);
   await syncDevices(phone, tablet);
 
   expect(await loadCatalog(tablet.database)).toMatchObject({ events: [{}, {}], artists: [{}], venues: [{}] });
@@ -89,7 +92,7 @@ test("a merge keeps the device's calendar entries", async () => {
   const calendarEntry = { eventId: event.id, calendarEventId: 'calendar-1' };
   await upsertRows(signedOutPhone.database, 'calendarEntries', [calendarEntry]);
 
-  await mergeSignedOutDatabase(phone);
+  await mergeSignedOutDatabase(phone, phone.scheduler);
 
   expect(await phone.database.selectFrom('calendarEntries').selectAll().execute()).toEqual([calendarEntry]);
 });
@@ -99,7 +102,7 @@ test('a merge of an event that both databases have keeps the older note as a con
   await copyToSignedOutDatabase(phone);
   await editEvent(signedOutPhone, eventId, { note: 'Newer' });
 
-  await mergeSignedOutDatabase(phone);
+  await mergeSignedOutDatabase(phone, phone.scheduler);
 
   expect(await listEvents(phone)).toContainEqual(expect.objectContaining({ id: eventId, note: 'Newer' }));
   expect(await listTextConflicts(phone.database, eventId)).toMatchObject([{ otherText: 'Older' }]);

@@ -5,7 +5,7 @@ import { IS_PENDING } from './pendingRepository';
 
 type ReferencedTableName = 'artists' | 'venues';
 
-const REFERENCED_ID_QUERIES = {
+export const REFERENCED_ID_QUERIES = {
   artists: sql`SELECT value FROM events, json_each(events.artistIds)`,
   venues: sql`SELECT venueId FROM events`,
 };

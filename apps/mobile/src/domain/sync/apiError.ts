@@ -22,6 +22,7 @@ export function hasErrorCode<Code extends ApiErrorCode>(
 }
 
 export function getSyncFailure(error: unknown): SyncFailure {
-  if (hasErrorCode(error, 'unauthorized', 'accountDeleted')) return 'sessionExpired';
+  if (hasErrorCode(error, 'accountDeleted')) return 'accountDeleted';
+  if (hasErrorCode(error, 'unauthorized')) return 'sessionExpired';
   return hasErrorCode(error, 'unreachable') ? 'unreachable' : 'failed';
 }

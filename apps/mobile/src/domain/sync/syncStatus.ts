@@ -22,12 +22,12 @@ export interface RejectedPhoto {
   reason: 'quotaExceeded' | 'payloadTooLarge' | 'invalidImage';
 }
 
-export type SyncFailure = 'unreachable' | 'failed' | 'sessionExpired';
+export type SyncFailure = 'unreachable' | 'failed' | 'sessionExpired' | 'accountDeleted';
 
 export interface SyncStatus {
   state: 'idle' | 'syncing' | SyncFailure;
-  /** The technical cause of the last sync's failure, for diagnosis. */
-  error: unknown;
+  /** True from the state `accountDeleted` until a sync succeeds, also while offline and after a restart. */
+  isAccountDeleted: boolean;
   /** Null unless a sync is transferring something. */
   progress: SyncProgress | null;
   /** Changes and photo files that have not reached the server. A new event counts once with its new artists. */

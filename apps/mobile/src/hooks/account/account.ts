@@ -1,7 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { toast } from 'sonner-native';
 import { signOut } from '../../services/account/authentication';
-import { deleteAccount, type DeleteAccountResult } from '../../services/account/deleteAccount';
+import {
+  deleteAccount,
+  type DeleteAccountResult,
+  type DeletionOptions,
+} from '../../services/account/deleteAccount';
 import type { AccountSession } from '../../services/session';
 import type { Mutation } from '../queryClient';
 import { useSession } from '../useServiceContext';
@@ -26,7 +30,9 @@ export function useSignOut(): Mutation {
     mutationKey: accountChangeKey,
     async mutationFn() {
       await syncScheduler.stop();
-      await signOut(context);
+      const { status } = await signOut(context);
+      if (status === 'accountDeleted')
+        toast.error('Choose first whether to keep your concerts on this phone.');
     },
     // A stopped scheduler cannot restart, so a failed sign-out also needs a new session.
     onSettled: reloadSession,
@@ -34,7 +40,7 @@ export function useSignOut(): Mutation {
   });
 }
 
-export function useDeleteAccount(): Mutation<{ keepRecords: boolean }, DeleteAccountResult> {
+export function useDeleteAccount(): Mutation<DeletionOptions, DeleteAccountResult> {
   const { context, syncScheduler } = useAccountSession();
   const { reloadSession } = useSession();
   return useMutation({

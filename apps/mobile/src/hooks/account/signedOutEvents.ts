@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { countSignedOutEvents, mergeSignedOutDatabase } from '../../services/account/signedOutDatabase';
+import type { AccountSession } from '../../services/session';
 import { photoKeys } from '../photos/photos';
 import { reloadQueries } from '../queryClient';
 import { recordKeys } from '../records/catalog';
@@ -28,7 +29,7 @@ export function useSignedOutEvents(): SignedOutEvents {
   const { mutate, isPending } = useMutation({
     mutationKey: recordKeys.all,
     scope: { id: 'signedOutMerge' },
-    mutationFn: mergeSignedOutDatabase,
+    mutationFn: (session: AccountSession) => mergeSignedOutDatabase(session.context, session.syncScheduler),
     onSettled: () =>
       Promise.all(
         [recordKeys.all, photoKeys.all, signedOutCountKey].map((queryKey) =>
@@ -48,7 +49,7 @@ export function useSignedOutEvents(): SignedOutEvents {
       buttons: [{ value: 'merge', label: 'Add to my account' }],
       dismissLabel: 'Not now',
     });
-    if (choice === 'merge' && accountSession) mutate(accountSession.context);
+    if (choice === 'merge' && accountSession) mutate(accountSession);
   }
 
   return { eventCount, isMerging: isPending, offerMerge };

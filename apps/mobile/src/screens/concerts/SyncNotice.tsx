@@ -1,22 +1,26 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AccountDeletedBanner } from '../../components/account/AccountDeletedBanner';
 import { SessionExpiredBanner } from '../../components/account/SessionExpiredBanner';
 import { isLongTransfer, SyncProgressCard } from '../../components/account/SyncProgressCard';
 import { layoutStyles } from '../../components/theme';
+import { useDeletedAccountPrompt } from '../../hooks/account/deletedAccount';
 import { useSyncStatus } from '../../hooks/account/sync';
 
+/** Shows only the most urgent notice. Settings lists all of them. */
 export function SyncNotice(): ReactNode {
   const status = useSyncStatus();
-  if (status?.state === 'sessionExpired')
-    return (
-      <View style={layoutStyles.listHeader}>
-        <SessionExpiredBanner />
-      </View>
-    );
-  if (!status?.progress || !isLongTransfer(status.progress)) return null;
-  return (
-    <View style={layoutStyles.listHeader}>
-      <SyncProgressCard progress={status.progress} />
-    </View>
-  );
+  const showDeletedAccountPrompt = useDeletedAccountPrompt();
+
+  function renderNotice(): ReactNode {
+    if (status?.isAccountDeleted)
+      return <AccountDeletedBanner onChoose={() => void showDeletedAccountPrompt()} />;
+    if (status?.state === 'sessionExpired') return <SessionExpiredBanner />;
+    if (status?.progress && isLongTransfer(status.progress))
+      return <SyncProgressCard progress={status.progress} />;
+    return null;
+  }
+
+  const notice = renderNotice();
+  return notice && <View style={layoutStyles.listHeader}>{notice}</View>;
 }

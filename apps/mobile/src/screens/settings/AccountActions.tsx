@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { RowCard } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
 import { useDeleteAccount, useSignOut } from '../../hooks/account/account';
+import { useDeletedAccountPrompt } from '../../hooks/account/deletedAccount';
 import { useSyncStatus } from '../../hooks/account/sync';
 import { useDependencies, useFormatter } from '../../hooks/useDependencies';
 
 export function AccountActions(): ReactNode {
   const { dialogs } = useDependencies();
   const { formatCount } = useFormatter();
-  const pendingCount = useSyncStatus()?.pendingCount ?? 0;
+  const { pendingCount = 0, isAccountDeleted = false } = useSyncStatus() ?? {};
+  const showDeletedAccountPrompt = useDeletedAccountPrompt();
   const signOut = useSignOut();
   const deleteAccount = useDeleteAccount();
 
@@ -39,6 +41,13 @@ export function AccountActions(): ReactNode {
     if (choice) deleteAccount.mutate({ keepRecords: choice === 'keep' });
   }
 
+  if (isAccountDeleted) {
+    return (
+      <RowCard>
+        <ListRow title="Sign out" trailing={null} onPress={() => void showDeletedAccountPrompt()} />
+      </RowCard>
+    );
+  }
   return (
     <RowCard>
       <ListRow title="Sign out" trailing={null} onPress={() => void confirmSignOut()} />

@@ -26,9 +26,10 @@ import { useSession } from '../../hooks/useServiceContext';
 import { SyncNotices } from './SyncNotices';
 
 function describeState(
-  { state, pendingCount }: SyncStatus,
+  { state, isAccountDeleted, pendingCount }: SyncStatus,
   isOnline: boolean,
 ): { text: string | null; icon: LucideIcon; isWarning: boolean } {
+  if (isAccountDeleted) return { text: 'Account deleted', icon: CloudOff, isWarning: true };
   if (!isOnline) return { text: 'Offline', icon: CloudOff, isWarning: true };
   if (state === 'unreachable') return { text: 'Server unreachable', icon: CloudOff, isWarning: true };
   if (state === 'failed') return { text: 'Sync failed, retrying', icon: CloudAlert, isWarning: true };
@@ -48,7 +49,7 @@ function AccountRow({ name, status }: { name: string; status: SyncStatus }): Rea
     <View style={[rowStyle, styles.account]}>
       <Thumbnail name={name} size={44} isRound />
       <View style={layoutStyles.fill}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
           {name}
         </AppText>
         <View style={[layoutStyles.row, styles.status]}>

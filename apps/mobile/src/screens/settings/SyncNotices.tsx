@@ -3,11 +3,13 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import GitCompare from 'lucide-react-native/icons/git-compare-arrows';
 import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
+import { AccountDeletedBanner } from '../../components/account/AccountDeletedBanner';
 import { SessionExpiredBanner } from '../../components/account/SessionExpiredBanner';
 import { isLongTransfer, SyncProgressCard } from '../../components/account/SyncProgressCard';
 import { Banner, type BannerProps } from '../../components/states/Banner';
 import type { EventId, EventSummary } from '../../domain/records';
 import type { HeldBackRow, SyncStatus } from '../../domain/sync/syncStatus';
+import { useDeletedAccountPrompt } from '../../hooks/account/deletedAccount';
 import { useSignedOutEvents } from '../../hooks/account/signedOutEvents';
 import { useCatalog } from '../../hooks/records/catalog';
 import { useFormatter } from '../../hooks/useDependencies';
@@ -26,6 +28,7 @@ export function SyncNotices({ status }: { status: SyncStatus }): ReactNode {
   const { formatCount } = useFormatter();
   const events = useCatalog().data?.events ?? [];
   const signedOutEvents = useSignedOutEvents();
+  const showDeletedAccountPrompt = useDeletedAccountPrompt();
   const isQuotaExceeded = rejectedPhotos.some((photo) => photo.reason === 'quotaExceeded');
 
   function createReviewAction(title: string, getEventIds: () => EventId[]): BannerProps['action'] {
@@ -35,6 +38,8 @@ export function SyncNotices({ status }: { status: SyncStatus }): ReactNode {
     };
   }
 
+  if (status.isAccountDeleted)
+    return <AccountDeletedBanner onChoose={() => void showDeletedAccountPrompt()} />;
   return (
     <>
       {state === 'sessionExpired' && <SessionExpiredBanner />}

@@ -91,18 +91,18 @@ export async function signInWithApple(
 
 /**
  * Works offline. The account's database and photos stay on the device, so pending changes sync at its next
- * sign-in. Stop the account's sync scheduler first.
+ * sign-in. A deleted account has no next sign-in, so it stays signed in. Stop the sync scheduler first.
  */
-export async function signOut(context: AccountContext): Promise<void> {
+export async function signOut(context: AccountContext): Promise<{ status: 'signedOut' | 'accountDeleted' }> {
   const account = await restoreAccount(context);
   const refreshToken = account && (await getRefreshToken(context, account.ownerId));
-  await clearSession(context);
-  if (refreshToken === null) return;
-
   try {
-    await context.accountApi.signOut(refreshToken);
+    if (refreshToken !== null) await context.accountApi.signOut(refreshToken);
   } catch (error) {
-    // The only copy of the token is erased, and the server expires the unused session.
+    if (hasErrorCode(error, 'accountDeleted')) return { status: 'accountDeleted' };
+    // The only copy of the token is erased below, and the server expires the unused session.
     if (!(error instanceof ApiError)) throw error;
   }
+  await clearSession(context);
+  return { status: 'signedOut' };
 }

@@ -1,5 +1,6 @@
 import {
   deleteAllRows,
+  deleteCopiedRows,
   loadOwnerData,
   UNSYNCED_TABLE_NAMES,
 } from '../../database/account/ownerDataRepository';
@@ -16,6 +17,7 @@ import type { RowVersion } from '../../domain/sync/rowResolution';
 import { findDiscardedTexts, type TextConflict } from '../../domain/sync/textConflicts';
 import type { PhotoFileStore } from '../../ports/photos/photoFileStore';
 import type { OwnerDatabase } from '../serviceContext';
+import { omitIdenticalEvents } from './identicalEvents';
 
 /** Returns the `sourceRows` of which `targetDatabase` has no version or an older one. */
 async function filterNewerRows<Row extends RowVersion>(
@@ -81,7 +83,10 @@ export async function copyOwnerData(
   source: OwnerDatabase,
   target: OwnerDatabase,
 ): Promise<void> {
-  const sourceData = await loadOwnerData(source.database);
+  const sourceData = omitIdenticalEvents(
+    await loadOwnerData(source.database),
+    await loadOwnerData(target.database),
+  );
   const newerPhotoRows = await filterNewerRows(target.database, 'photos', sourceData.photos);
   const photoRows = await copyPhotoFiles(photoFileStore, newerPhotoRows, target.ownerId);
 
@@ -96,6 +101,19 @@ export async function copyOwnerData(
     }
     await updateConflictStates(transaction);
   });
+}
+
+/** Removes from `target` the rows and files that a complete or interrupted `copyOwnerData` wrote. */
+export async function eraseCopiedData(
+  photoFileStore: PhotoFileStore,
+  source: OwnerDatabase,
+  target: OwnerDatabase,
+): Promise<void> {
+  const sourceData = await loadOwnerData(source.database);
+  for (const { id, filePath } of sourceData.photos) {
+    if (filePath !== null) await photoFileStore.deleteFile(getPhotoFilePath(target.ownerId, id));
+  }
+  await deleteCopiedRows(target.database, sourceData);
 }
 
 /** Deletes the files first: after an interruption, the remaining rows still name the remaining files. */

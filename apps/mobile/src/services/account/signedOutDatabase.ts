@@ -2,8 +2,9 @@ import { countLiveEventRows } from '../../database/account/ownerDataRepository';
 import { openOwnerDatabase } from '../openOwnerDatabase';
 import type { OwnerDatabase } from '../serviceContext';
 import { reconcileRecords } from '../sync/reconcileRecords';
+import type { SyncScheduler } from '../sync/syncScheduler';
 import type { SignedInContext } from './accountContext';
-import { copyOwnerData, eraseOwnerData } from './ownerData';
+import { copyOwnerData, eraseCopiedData, eraseOwnerData } from './ownerData';
 
 async function withSignedOutDatabase<Result>(
   context: SignedInContext,
@@ -22,8 +23,13 @@ export function countSignedOutEvents(context: SignedInContext): Promise<number> 
 }
 
 /** Moves the signed-out records into the account. The next sync merges duplicate artists and venues. */
-export function mergeSignedOutDatabase(context: SignedInContext): Promise<void> {
-  return withSignedOutDatabase(context, async (signedOut) => {
+export async function mergeSignedOutDatabase(
+  context: SignedInContext,
+  scheduler: SyncScheduler,
+): Promise<void> {
+  // The copy can recognize only those of the account's events that the device has. A failed sync does not block it.
+  await scheduler.syncNow();
+  await withSignedOutDatabase(context, async (signedOut) => {
     await copyOwnerData(context.photoFileStore, signedOut, context);
     await eraseOwnerData(context.photoFileStore, signedOut.database);
   });
@@ -35,4 +41,11 @@ export function copyToSignedOutDatabase(context: SignedInContext): Promise<void>
     await copyOwnerData(context.photoFileStore, context, signedOut);
     await reconcileRecords(signedOut.database);
   });
+}
+
+/** Reverts `copyToSignedOutDatabase`. The signed-out database's own records stay. */
+export function eraseSignedOutCopy(context: SignedInContext): Promise<void> {
+  return withSignedOutDatabase(context, (signedOut) =>
+    eraseCopiedData(context.photoFileStore, context, signedOut),
+  );
 }

@@ -1,5 +1,6 @@
 import { MAX_SYNC_ROW_COUNT } from '@concert-history/protocol/limits';
-import { getSyncFailure } from '../../domain/sync/apiError';
+import { setIsAccountDeleted } from '../../database/account/accountStateRepository';
+import { getSyncFailure, hasErrorCode } from '../../domain/sync/apiError';
 import { getRetryDelayMs } from '../../domain/sync/retryDelay';
 import type { LocalChanges, SyncFailure } from '../../domain/sync/syncStatus';
 import type { SignedInContext } from '../account/accountContext';
@@ -43,17 +44,20 @@ export function createSyncScheduler(
     try {
       await reloadStatus();
       updateStatus(await runSync(syncContext));
+      // A server restore can undo a deletion.
+      if (getSnapshot().isAccountDeleted) await setIsAccountDeleted(context.database, false);
       return 'synced';
+    } catch (error) {
+      if (hasErrorCode(error, 'accountDeleted')) await setIsAccountDeleted(context.database, true);
+      throw error;
     } finally {
       syncContext.changeBuffer.flush();
       await reloadStatus();
     }
   }
 
-  function recordFailure(error: unknown): SyncOutcome {
-    if (abortController.signal.aborted) return 'stopped';
-    updateStatus({ error });
-    return getSyncFailure(error);
+  function getFailureOutcome(error: unknown): SyncOutcome {
+    return abortController.signal.aborted ? 'stopped' : getSyncFailure(error);
   }
 
   async function runQueuedSync(): Promise<SyncOutcome> {
@@ -61,8 +65,8 @@ export function createSyncScheduler(
     clearTimeout(retryTimer);
     if (abortController.signal.aborted) return 'stopped';
 
-    updateStatus({ state: 'syncing', error: null });
-    const outcome = await syncAndReloadStatus().catch(recordFailure);
+    updateStatus({ state: 'syncing' });
+    const outcome = await syncAndReloadStatus().catch(getFailureOutcome);
     updateStatus({ state: outcome === 'synced' || outcome === 'stopped' ? 'idle' : outcome, progress: null });
 
     const isRetryable = outcome === 'unreachable' || outcome === 'failed';

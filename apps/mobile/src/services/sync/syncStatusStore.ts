@@ -1,3 +1,4 @@
+import { getIsAccountDeleted } from '../../database/account/accountStateRepository';
 import type { Database } from '../../database/schema';
 import { listConflictEventIds } from '../../database/sync/conflictRepository';
 import { getLastSyncAt } from '../../database/sync/cursorRepository';
@@ -16,7 +17,7 @@ export interface SyncStatusStore {
 
 const INITIAL_STATUS: SyncStatus = {
   state: 'idle',
-  error: null,
+  isAccountDeleted: false,
   progress: null,
   pendingCount: 0,
   heldBackRows: [],
@@ -43,6 +44,7 @@ export function createSyncStatusStore(database: Database): SyncStatusStore {
     updateStatus,
     async reloadStatus() {
       updateStatus({
+        isAccountDeleted: await getIsAccountDeleted(database),
         pendingCount: (await countPendingChanges(database)) + (await listPhotosToUpload(database)).length,
         conflictEventIds: await listConflictEventIds(database),
         lastSyncAt: await getLastSyncAt(database),

@@ -83,3 +83,32 @@ test('a failed deletion says so and stays signed in', async () => {
   expect(screen.getByText(/^Couldn’t reach the server/)).toBeOnTheScreen();
   expect(screen.getByText('fan@example.com')).toBeOnTheScreen();
 });
+
+describe('after another device deleted the account', () => {
+  async function launchWithDeletedAccount() {
+    const context = await createSignedInDevice();
+    context.accountApi.refreshSession.mockRejectedValue(new ApiError('accountDeleted', 'deleted'));
+    await launchApp(context);
+  }
+
+  test('the banner on Concerts keeps the events on the phone', async () => {
+    await launchWithDeletedAccount();
+
+    await pressButton('Keep or erase them');
+    await pressDialogButton('Keep on this phone');
+
+    expect(screen.queryByText('This account was deleted')).toBeNull();
+    expect(getButton(EVENT_LABEL)).toBeOnTheScreen();
+  });
+
+  test.each(['Keep or erase them', 'Sign out'])(
+    '"%s" in Settings offers to erase the events',
+    async (rowName) => {
+      await launchWithDeletedAccount();
+
+      await chooseAccountAction(rowName, 'Erase from this phone');
+
+      expect(screen.getByText('No concerts yet')).toBeOnTheScreen();
+    },
+  );
+});

@@ -31,7 +31,7 @@ function signAccessToken(
 }
 
 export async function createSession(context: SessionContext, { ownerId, email }: Account): Promise<Session> {
-  // The prefix lets `refreshSession` tell a deleted account from a revoked session.
+  // The prefix lets `rejectDeletedAccount` tell a deleted account from a revoked session.
   const refreshToken = `${ownerId}.${generateToken()}`;
   const sessionIds = await insertSession(context.database, {
     ownerId,
@@ -43,6 +43,11 @@ export async function createSession(context: SessionContext, { ownerId, email }:
     refreshToken,
     accessToken: await signAccessToken(context, sessionIds),
   };
+}
+
+async function rejectDeletedAccount({ database }: SessionContext, refreshToken: string): Promise<void> {
+  const { data: ownerId } = idSchema.safeParse(refreshToken.split('.')[0]);
+  if (ownerId && !(await hasAccount(database, ownerId))) throw createAccountDeletedError();
 }
 
 /** The refresh token stays valid, so a lost response or a restored database signs nobody out. */
@@ -58,13 +63,13 @@ export async function refreshSession(
   });
   if (sessionIds) return { accessToken: await signAccessToken(context, sessionIds) };
 
-  const { data: ownerId } = idSchema.safeParse(refreshToken.split('.')[0]);
-  if (ownerId && !(await hasAccount(context.database, ownerId))) throw createAccountDeletedError();
+  await rejectDeletedAccount(context, refreshToken);
   throw new RequestError('unauthorized', 'refreshToken is invalid, expired or revoked');
 }
 
-export function revokeSession({ database, secret }: SessionContext, refreshToken: string): Promise<void> {
-  return deleteSession(database, getKeyedHash(secret, 'refreshToken', refreshToken));
+export async function revokeSession(context: SessionContext, refreshToken: string): Promise<void> {
+  await rejectDeletedAccount(context, refreshToken);
+  await deleteSession(context.database, getKeyedHash(context.secret, 'refreshToken', refreshToken));
 }
 
 /** Returns the owner id. It also checks the session, so that a revocation takes effect at once. */
