@@ -1,8 +1,15 @@
-import { listTextConflicts } from '../../apps/mobile/src/database/sync/conflictRepository';
+import { listDeletedEvents } from '../../apps/mobile/src/database/records/catalogRepository';
+import {
+  listDeletedEventConflicts,
+  listTextConflicts,
+} from '../../apps/mobile/src/database/sync/conflictRepository';
+import { DAY_MS } from '../../apps/mobile/src/domain/dates';
+import { purgeExpiredRows } from '../../apps/mobile/src/services/records/purgeExpiredRows';
+import { restoreEvent } from '../../apps/mobile/src/services/records/restoreEvent';
 import { resolveTextConflict } from '../../apps/mobile/src/services/sync/resolveTextConflict';
 import { insertTestEvent } from '../../apps/mobile/test/support/testContext';
-import { setUpTestServer } from '../../apps/server/test/support/testServer';
-import { editEvent, listEvents, signInTwoDevices, syncDevices } from './support/testDevice';
+import { runPurge, setUpTestServer } from '../../apps/server/test/support/testServer';
+import { editEvent, listEvents, removeEvent, signInTwoDevices, syncDevices } from './support/testDevice';
 
 const server = setUpTestServer();
 let phone;
@@ -93,6 +100,60 @@ test('keeping both is refused when the result is too long, and the conflict rema
 
   const result = await resolveTextConflict(phone, conflict, 'keepBoth');
 
-  expect(result).toEqual({ status: 'tooLong', maxLength: 10_000 });
+  expect(result).toEqual({ status: 'tooLong' });
   expect(await listTextConflicts(phone.database, eventId)).toEqual([conflict]);
+});
+
+describe('a note that lost to a later deletion', () => {
+  beforeEach(async () => {
+    await editEvent(phone, eventId, { note: 'Offline' });
+    tablet.clock.advanceTime(1000);
+    await removeEvent(tablet, eventId);
+  });
+
+  async function passRetentionPeriod() {
+    for (const { clock } of [server, phone, tablet]) clock.advanceTime(31 * DAY_MS);
+    await runPurge(server);
+    for (const device of [phone, tablet]) await purgeExpiredRows(device);
+  }
+
+  test('outlives the purge, and is offered when the event is restored', async () => {
+    await syncDevices(tablet, phone);
+    await passRetentionPeriod();
+
+    await restoreEvent(phone, eventId);
+
+    expect(await listTextConflicts(phone.database, eventId)).toMatchObject([{ otherText: 'Offline' }]);
+  });
+
+  test('is purged once the user discards it', async () => {
+    await syncDevices(tablet, phone);
+    const [conflict] = await listDeletedEventConflicts(phone.database);
+
+    await resolveTextConflict(phone, conflict, 'keepCurrent');
+    await passRetentionPeriod();
+
+    expect(await listDeletedEvents(phone.database)).toEqual([]);
+  });
+
+  test('can be restored if the server had already purged the event', async () => {
+    await syncDevices(tablet);
+    await passRetentionPeriod();
+    await syncDevices(phone);
+    await purgeExpiredRows(phone);
+
+    await restoreEvent(phone, eventId);
+    await syncDevices(phone, tablet);
+
+    expect(await listEvents(tablet)).toMatchObject([{ note: 'Offline' }]);
+  });
+
+  test('is kept by the deleting device if that had already purged the event', async () => {
+    await syncDevices(phone);
+    await passRetentionPeriod();
+
+    await syncDevices(tablet);
+
+    expect(await listDeletedEventConflicts(tablet.database)).toMatchObject([{ otherText: 'Offline' }]);
+  });
 });

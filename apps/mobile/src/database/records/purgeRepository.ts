@@ -23,7 +23,8 @@ function insertTombstones(
 /**
  * Replaces rows deleted before `cutoff`, and the photos of such events, with tombstones. An artist or venue
  * stays while any event row references it. A live photo that the server has stays until the server purges it,
- * because another device can still restore its event. Returns the paths of the photo files to delete.
+ * because another device can still restore its event. An event stays while it has a text conflict.
+ * Returns the paths of the photo files to delete.
  */
 export function purgeRowsDeletedBefore(database: Database, cutoff: IsoDateTime): Promise<string[]> {
   const isExpired = sql<boolean>`deleted = 1 AND updatedAt < ${cutoff}`;
@@ -32,6 +33,7 @@ export function purgeRowsDeletedBefore(database: Database, cutoff: IsoDateTime):
     const events = await transaction
       .deleteFrom('events')
       .where(isExpired)
+      .where('id', 'not in', transaction.selectFrom('textConflicts').select('eventId'))
       .returning(TOMBSTONE_COLUMNS)
       .execute();
     await insertTombstones(transaction, 'events', events);
@@ -56,7 +58,6 @@ export function purgeRowsDeletedBefore(database: Database, cutoff: IsoDateTime):
 
     await transaction.deleteFrom('photoMatches').where('eventId', 'in', eventIds).execute();
     await transaction.deleteFrom('calendarEntries').where('eventId', 'in', eventIds).execute();
-    await transaction.deleteFrom('textConflicts').where('eventId', 'in', eventIds).execute();
     await transaction.deleteFrom('syncedTexts').where('id', 'in', eventIds).execute();
     await insertTombstones(transaction, 'photos', photos);
     await insertTombstones(transaction, 'artists', artists);

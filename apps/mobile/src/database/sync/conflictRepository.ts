@@ -4,6 +4,8 @@ import type { TextConflict } from '../../domain/sync/textConflicts';
 import { buildValueList, upsertRows } from '../bulkStatements';
 import type { Database, SyncedTextsRow } from '../schema';
 
+const CURRENT_TEXT = sql`iif(field = 'note', note, setlist)`;
+
 /** Records the texts that the server has for `events`, as the base for conflict detection. */
 export async function setSyncedTexts(database: Database, events: readonly SyncedTextsRow[]): Promise<void> {
   if (events.length === 0) return;
@@ -15,11 +17,13 @@ export async function setSyncedTexts(database: Database, events: readonly Synced
   await upsertRows(database, 'syncedTexts', rows);
 }
 
+/** Omits a conflict whose text is the event's current one, because it leaves nothing to choose. */
 export function listTextConflicts(database: Database, eventId: EventId): Promise<TextConflict[]> {
   return database
     .selectFrom('textConflicts')
     .selectAll()
     .where('eventId', '=', eventId)
+    .where(sql<boolean>`otherText IS NOT (SELECT ${CURRENT_TEXT} FROM events WHERE id = eventId)`)
     .orderBy('field')
     .execute();
 }
@@ -32,6 +36,15 @@ export async function listConflictEventIds(database: Database): Promise<EventId[
     .where('deleted', '=', 0)
     .execute();
   return rows.map((row) => row.id);
+}
+
+/** The purge keeps these events until the user restores them or discards the texts. */
+export function listDeletedEventConflicts(database: Database): Promise<TextConflict[]> {
+  return database
+    .selectFrom('textConflicts')
+    .selectAll()
+    .where(sql<boolean>`(SELECT deleted FROM events WHERE id = eventId)`)
+    .execute();
 }
 
 /** Returns false if `conflict` is not stored. */
@@ -51,13 +64,14 @@ export async function deleteTextConflict(
 }
 
 /**
- * Call it after marking events synced. Drops each conflict whose text has become the synced text, and moves
+ * Call it after marking events synced. Drops each conflict whose text a live event has synced, and moves
  * the events that still have one to `syncState = 'conflict'`. Returns true if it changed a row.
  */
 export async function updateConflictStates(database: Database): Promise<boolean> {
   const deletion = await sql`
     DELETE FROM textConflicts WHERE otherText = (
-      SELECT iif(field = 'note', note, setlist) FROM events WHERE id = eventId AND syncState = 'synced'
+      SELECT ${CURRENT_TEXT} FROM events
+      WHERE id = eventId AND syncState = 'synced' AND deleted = 0
     )`.execute(database);
   const update = await sql`
     UPDATE events SET syncState = 'conflict'

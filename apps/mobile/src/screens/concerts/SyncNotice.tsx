@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AccountDeletedBanner } from '../../components/account/AccountDeletedBanner';
+import { DeletedConflictsBanner } from '../../components/account/DeletedConflictsBanner';
 import { SessionExpiredBanner } from '../../components/account/SessionExpiredBanner';
 import { isLongTransfer, SyncProgressCard } from '../../components/account/SyncProgressCard';
 import { layoutStyles } from '../../components/theme';
 import { useDeletedAccountPrompt } from '../../hooks/account/deletedAccount';
 import { useSyncStatus } from '../../hooks/account/sync';
+import { useDeletedEventConflicts } from '../../hooks/account/textConflicts';
 
 /** Shows only the most urgent notice. Settings lists all of them. */
 export function SyncNotice(): ReactNode {
   const status = useSyncStatus();
+  const deletedConflictCount = useDeletedEventConflicts().size;
   const showDeletedAccountPrompt = useDeletedAccountPrompt();
 
   function renderNotice(): ReactNode {
@@ -18,7 +21,7 @@ export function SyncNotice(): ReactNode {
     if (status?.state === 'sessionExpired') return <SessionExpiredBanner />;
     if (status?.progress && isLongTransfer(status.progress))
       return <SyncProgressCard progress={status.progress} />;
-    return null;
+    return deletedConflictCount > 0 && <DeletedConflictsBanner eventCount={deletedConflictCount} />;
   }
 
   const notice = renderNotice();

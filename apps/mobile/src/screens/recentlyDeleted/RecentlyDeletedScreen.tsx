@@ -2,6 +2,7 @@ import { RETENTION_DAYS } from '@concert-history/protocol/limits';
 import { LegendList } from '@legendapp/list/react-native';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Thumbnail } from '../../components/art/Cover';
 import { TextButton } from '../../components/controls/TextButton';
 import { ListRow } from '../../components/layout/ListRow';
@@ -14,10 +15,13 @@ import { getEventTitle } from '../../domain/events/eventTitle';
 import { countRemainingRetentionDays } from '../../domain/events/retention';
 import { joinDetails } from '../../domain/formatter';
 import type { EventSummary } from '../../domain/records';
+import { useDeletedEventConflicts, useDiscardTextConflicts } from '../../hooks/account/textConflicts';
 import { useDeletedEvents, useRestoreEvent } from '../../hooks/records/events';
 import { useDependencies, useFormatter } from '../../hooks/useDependencies';
 
 const RETENTION_NOTE = `Deleted concerts stay here for ${RETENTION_DAYS} days. Then they are removed for good, with their photos.`;
+const CONFLICT_NOTE =
+  'A concert with a changed note or setlist stays until you restore it or discard that text.';
 
 export function RecentlyDeletedScreen(): ReactNode {
   const deletedEventsQuery = useDeletedEvents();
@@ -39,21 +43,39 @@ function DeletedEventList({ events }: { events: EventSummary[] }): ReactNode {
   const { formatDate, formatCount } = useFormatter();
   const paddingBottom = useBottomPadding();
   const restoreEvent = useRestoreEvent();
+  const conflictsByEventId = useDeletedEventConflicts();
+  const discardConflicts = useDiscardTextConflicts();
+  const orderedEvents = [
+    ...events.filter((event) => conflictsByEventId.has(event.id)),
+    ...events.filter((event) => !conflictsByEventId.has(event.id)),
+  ];
 
   function renderRow({ item: event }: { item: EventSummary }): ReactNode {
     const title = getEventTitle(event);
     const remainingDays = formatCount(countRemainingRetentionDays(event.updatedAt, clock.getNow()), 'day');
+    const conflicts = conflictsByEventId.get(event.id);
+    const retention = conflicts?.[0] ? `Has a changed ${conflicts[0].field}` : `${remainingDays} left`;
     return (
       <ListRow
         title={title}
-        subtitle={`${joinDetails(formatDate(event.date, 'medium'), event.venue.name)}\n${remainingDays} left`}
+        subtitle={`${joinDetails(formatDate(event.date, 'medium'), event.venue.name)}\n${retention}`}
         leading={<Thumbnail name={title} size={56} />}
         trailing={
-          <TextButton
-            label="Restore"
-            accessibilityLabel={`Restore ${title}`}
-            onPress={() => restoreEvent.mutate(event.id)}
-          />
+          <View>
+            <TextButton
+              label="Restore"
+              accessibilityLabel={`Restore ${title}`}
+              onPress={() => restoreEvent.mutate(event.id)}
+            />
+            {conflicts && (
+              <TextButton
+                label="Discard"
+                color="danger"
+                accessibilityLabel={`Discard the changed text of ${title}`}
+                onPress={() => void discardConflicts(conflicts)}
+              />
+            )}
+          </View>
         }
       />
     );
@@ -61,12 +83,13 @@ function DeletedEventList({ events }: { events: EventSummary[] }): ReactNode {
 
   return (
     <LegendList
-      data={events}
+      data={orderedEvents}
+      extraData={conflictsByEventId}
       keyExtractor={(event) => event.id}
       renderItem={renderRow}
       ListHeaderComponent={
         <AppText variant="detail" color="textSecondary">
-          {RETENTION_NOTE}
+          {conflictsByEventId.size > 0 ? `${RETENTION_NOTE} ${CONFLICT_NOTE}` : RETENTION_NOTE}
         </AppText>
       }
       ListHeaderComponentStyle={layoutStyles.listHeader}

@@ -4,6 +4,7 @@ import GitCompare from 'lucide-react-native/icons/git-compare-arrows';
 import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { AccountDeletedBanner } from '../../components/account/AccountDeletedBanner';
+import { DeletedConflictsBanner } from '../../components/account/DeletedConflictsBanner';
 import { SessionExpiredBanner } from '../../components/account/SessionExpiredBanner';
 import { isLongTransfer, SyncProgressCard } from '../../components/account/SyncProgressCard';
 import { Banner, type BannerProps } from '../../components/states/Banner';
@@ -11,6 +12,7 @@ import type { EventId, EventSummary } from '../../domain/records';
 import type { HeldBackRow, SyncStatus } from '../../domain/sync/syncStatus';
 import { useDeletedAccountPrompt } from '../../hooks/account/deletedAccount';
 import { useSignedOutEvents } from '../../hooks/account/signedOutEvents';
+import { useDeletedEventConflicts } from '../../hooks/account/textConflicts';
 import { useCatalog } from '../../hooks/records/catalog';
 import { useFormatter } from '../../hooks/useDependencies';
 
@@ -28,6 +30,7 @@ export function SyncNotices({ status }: { status: SyncStatus }): ReactNode {
   const { formatCount } = useFormatter();
   const events = useCatalog().data?.events ?? [];
   const signedOutEvents = useSignedOutEvents();
+  const deletedConflictCount = useDeletedEventConflicts().size;
   const showDeletedAccountPrompt = useDeletedAccountPrompt();
   const isQuotaExceeded = rejectedPhotos.some((photo) => photo.reason === 'quotaExceeded');
 
@@ -69,6 +72,7 @@ export function SyncNotices({ status }: { status: SyncStatus }): ReactNode {
           action={createReviewAction('Two versions', () => conflictEventIds)}
         />
       )}
+      {deletedConflictCount > 0 && <DeletedConflictsBanner eventCount={deletedConflictCount} />}
       {heldBackRows.length > 0 && (
         <Banner
           icon={CloudAlert}

@@ -10,8 +10,10 @@ import {
 } from '../../domain/sync/textConflicts';
 import type { ServiceContext } from '../serviceContext';
 
-/** `tooLong`: both texts together exceed `maxLength`, and the conflict remains. */
-export type ResolveConflictResult = { status: 'resolved' } | { status: 'tooLong'; maxLength: number };
+/** `tooLong`: both texts together exceed the field's limit, and the conflict remains. */
+export interface ResolveConflictResult {
+  status: 'resolved' | 'tooLong';
+}
 
 /** Resolving a conflict a second time changes nothing. */
 export function resolveTextConflict(
@@ -24,8 +26,7 @@ export function resolveTextConflict(
   return database.transaction().execute(async (transaction) => {
     const eventRow = await getEventRow(transaction, eventId);
     const chosenText = getChosenText(choice, eventRow[field], otherText);
-    const maxLength = MAX_TEXT_LENGTHS[field];
-    if (chosenText !== null && chosenText.length > maxLength) return { status: 'tooLong', maxLength };
+    if (chosenText !== null && chosenText.length > MAX_TEXT_LENGTHS[field]) return { status: 'tooLong' };
 
     const wasUnresolved = await deleteTextConflict(transaction, conflict);
     if (wasUnresolved && chosenText !== eventRow[field]) {

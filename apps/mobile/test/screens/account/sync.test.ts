@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { generateDataset, insertDataset } from '../../../../../dev/mobile/sampleData/generatedDataset';
 import { upsertRows } from '../../../src/database/bulkStatements';
+import { deleteEvent } from '../../../src/database/records/eventRepository';
 import { ApiError } from '../../../src/domain/sync/apiError';
 import {
   getButton,
@@ -108,4 +109,33 @@ test.each([
   await pressButton(buttonName);
 
   expect(await listStoredEvents(context)).toMatchObject([{ note: expectedNote, syncState: 'synced' }]);
+});
+
+describe('the notice of a deleted event with a conflicting note', () => {
+  async function followNotice() {
+    const context = await createSignedInDevice({ note: 'Current' });
+    const { id: eventId, updatedAt } = context.event;
+    await deleteEvent(context.database, eventId, updatedAt);
+    await upsertRows(context.database, 'textConflicts', [{ eventId, field: 'note', otherText: 'Other' }]);
+    await launchApp(context);
+    await pressButton('Choose what to keep');
+    return context;
+  }
+
+  test('leads to restoring the event with both versions', async () => {
+    const context = await followNotice();
+
+    await pressButton('Restore Juno Vale');
+
+    expect(await listStoredEvents(context)).toMatchObject([{ syncState: 'conflict' }]);
+  });
+
+  test('leads to discarding the note', async () => {
+    await followNotice();
+
+    await pressButton('Discard the changed text of Juno Vale');
+    await pressDialogButton('Discard');
+
+    expect(screen.getByText(/30 days left/)).toBeOnTheScreen();
+  });
 });

@@ -6,21 +6,34 @@ import { toEventRow, toNamedRow, toPhotoRow } from '../../../database/sync/recor
 import { listRowsById } from '../../../database/sync/syncedRowRepository';
 import { indexById } from '../../../domain/collections';
 import { isPending, type RowResolution } from '../../../domain/sync/rowResolution';
-import { findDiscardedTexts } from '../../../domain/sync/textConflicts';
+import { findDiscardedTexts, type EventTexts, type TextConflict } from '../../../domain/sync/textConflicts';
 import { mergePulledRows } from './mergePulledRows';
 import { updatePulledPhotos } from './updatePulledPhotos';
 
+function findResolutionConflicts(
+  { localRow, pulledRow, resolvedRow }: RowResolution<EventRow>,
+  syncedTexts: EventTexts | undefined,
+): TextConflict[] {
+  const [keptRow, discardedRow] = isPending(resolvedRow) ? [localRow, pulledRow] : [pulledRow, localRow];
+  if (!discardedRow) return [];
+  if (keptRow) return findDiscardedTexts(keptRow, discardedRow, syncedTexts);
+
+  // The kept version is a tombstone, which has no texts.
+  if (discardedRow.deleted) return [];
+  return findDiscardedTexts({ id: resolvedRow.id, note: null, setlist: null }, discardedRow, syncedTexts);
+}
+
 async function keepDiscardedTexts(database: Database, resolutions: RowResolution<EventRow>[]): Promise<void> {
-  const conflictResolutions = resolutions.filter(({ localRow }) => localRow && isPending(localRow));
+  const conflictResolutions = resolutions.filter(({ localRow, resolvedRow }) =>
+    isPending(localRow ?? resolvedRow),
+  );
   if (conflictResolutions.length === 0) return;
 
   const eventIds = conflictResolutions.map(({ resolvedRow }) => resolvedRow.id);
   const syncedTextsById = indexById(await listRowsById(database, 'syncedTexts', eventIds));
-  const conflicts = conflictResolutions.flatMap(({ localRow, pulledRow, resolvedRow }) => {
-    const discardedRow = isPending(resolvedRow) ? pulledRow : localRow;
-    if (!discardedRow) return [];
-    return findDiscardedTexts(resolvedRow, discardedRow, syncedTextsById.get(resolvedRow.id));
-  });
+  const conflicts = conflictResolutions.flatMap((resolution) =>
+    findResolutionConflicts(resolution, syncedTextsById.get(resolution.resolvedRow.id)),
+  );
   await upsertRows(database, 'textConflicts', conflicts);
 }
 
