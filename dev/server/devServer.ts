@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { createDirectoryFileStore } from '../../apps/server/src/adapters/directoryFileStore';
 import { createHttpAppleIdentity } from '../../apps/server/src/adapters/httpAppleIdentity';
 import { buildApp, type AppDependencies } from '../../apps/server/src/app';
-import { DEFAULT_PHOTO_QUOTA_MEGABYTES, MEGABYTE } from '../../apps/server/src/config';
+import { DEFAULT_PHOTO_QUOTA_MEGABYTES, DEFAULT_ROW_QUOTA, MEGABYTE } from '../../apps/server/src/config';
 import { openDatabase } from '../../apps/server/src/database/openDatabase';
 import type { MailMessage } from '../../apps/server/src/ports/mailer';
 import { APPLE_AUTHORIZATION_PATH } from './fakeAppleAuthentication';
@@ -44,6 +44,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     fileStore: createDirectoryFileStore(options.fileDirectory),
     appleIdentity: await createHttpAppleIdentity(appleServer.settings, appleServer.url),
     secret: DEV_SECRET,
+    rowQuota: DEFAULT_ROW_QUOTA,
     photoQuotaBytes: DEFAULT_PHOTO_QUOTA_MEGABYTES * MEGABYTE,
     log: { level: 'error', stream: process.stderr },
     trustedProxies: 'loopback',

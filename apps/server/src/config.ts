@@ -4,6 +4,7 @@ import type { AppleSettings } from './adapters/httpAppleIdentity';
 
 export const MEGABYTE = 1024 ** 2;
 export const DEFAULT_PHOTO_QUOTA_MEGABYTES = 2048;
+export const DEFAULT_ROW_QUOTA = 500_000;
 export const DEFAULT_PORT = 8211;
 
 export class ConfigError extends Error {}
@@ -27,6 +28,7 @@ const variablesSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(DEFAULT_PORT),
   TRUSTED_PROXIES: z.string().default('loopback'),
   PHOTO_QUOTA_MEGABYTES: z.coerce.number().nonnegative().default(DEFAULT_PHOTO_QUOTA_MEGABYTES),
+  ROW_QUOTA: z.coerce.number().int().positive().default(DEFAULT_ROW_QUOTA),
   AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(60),
 });
 

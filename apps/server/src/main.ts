@@ -17,6 +17,7 @@ async function startServer(): Promise<void> {
     appleIdentity:
       config.appleSettings && (await createHttpAppleIdentity(config.appleSettings, APPLE_ISSUER)),
     secret: config.SERVER_SECRET,
+    rowQuota: config.ROW_QUOTA,
     photoQuotaBytes: config.PHOTO_QUOTA_MEGABYTES * MEGABYTE,
     log: { level: 'info', stream: process.stdout },
     trustedProxies: config.TRUSTED_PROXIES,

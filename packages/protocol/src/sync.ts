@@ -9,6 +9,7 @@ import {
   SYNCED_TABLE_NAMES,
   tombstoneSchema,
   venueSchema,
+  type SyncedTableName,
 } from './records';
 
 /** `revision`: the last row that the device has. `commitId`: the last commit that it saw. */
@@ -34,10 +35,15 @@ export function countChanges(changes: Changes): number {
   return Object.values(changes).reduce((rowCount, rows) => rowCount + rows.length, 0);
 }
 
+/** Includes the ids of the table's tombstones. */
+export function listChangedIds(changes: Changes, tableName: SyncedTableName): string[] {
+  const tombstones = changes.tombstones.filter((tombstone) => tombstone.tableName === tableName);
+  return [...changes[tableName], ...tombstones].map((row) => row.id);
+}
+
 function hasUniqueIds(changes: Changes): boolean {
   return SYNCED_TABLE_NAMES.every((tableName) => {
-    const tombstones = changes.tombstones.filter((tombstone) => tombstone.tableName === tableName);
-    const ids = [...changes[tableName], ...tombstones].map((row) => row.id);
+    const ids = listChangedIds(changes, tableName);
     return new Set(ids).size === ids.length;
   });
 }

@@ -3,6 +3,7 @@ import { SYNCED_TABLE_NAMES, type SyncedTableName } from '@concert-history/proto
 import { sql } from 'kysely';
 import type { Database } from './schema';
 import { createCommit } from './sync/commitRepository';
+import { addToRowCounts, countLiveRows } from './sync/rowCountRepository';
 
 const EXPIRING_TABLE_NAMES = ['sessions', 'email_codes', 'apple_nonces', 'rate_limits'] as const;
 
@@ -55,13 +56,14 @@ export async function expirePhotosOfPurgedEvents(
 ): Promise<void> {
   const photos = await transaction
     .selectFrom('photos')
-    .select('id')
+    .select(['id', 'deleted'])
     .where('owner_id', '=', ownerId)
     .where(HAS_PURGED_EVENT)
     .execute();
   const cursor = photos.length > 0 && (await createCommit(transaction, ownerId, photos.length));
   if (!cursor) return;
 
+  await addToRowCounts(transaction, ownerId, { liveCount: -countLiveRows(photos), totalCount: 0 });
   await sql`
     UPDATE photos SET deleted = TRUE, deleted_at = ${cutoff}, revision = ${cursor.revision - photos.length} + ordinal
     FROM unnest(${photos.map((photo) => photo.id)}::uuid[]) WITH ORDINALITY AS expired (id, ordinal)

@@ -25,6 +25,9 @@ export interface Schema {
     encrypted_apple_token: string | null;
     revision: Generated<number>;
     commit_id: string | null;
+    live_row_count: Generated<number>;
+    /** Includes deleted rows and tombstones. */
+    total_row_count: Generated<number>;
   };
   account_deletions: { owner_id: string; encrypted_apple_token: string | null };
   sessions: { id: Generated<string>; owner_id: string; refresh_token_hash: string; expires_at: Date };

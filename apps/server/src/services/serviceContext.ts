@@ -15,4 +15,6 @@ export interface ServiceContext {
   /** Every signing, hashing and encryption key is derived from it. */
   secret: string;
   photoQuotaBytes: number;
+  /** The most live artists, venues, events and photos of one account, together. */
+  rowQuota: number;
 }

@@ -33,6 +33,8 @@ export interface SyncStatus {
   /** Changes and photo files that have not reached the server. A new event counts once with its new artists. */
   pendingCount: number;
   heldBackRows: HeldBackRow[];
+  /** True if the account is full. Only deletions are pushed until the other changes fit. */
+  isRowQuotaExceeded: boolean;
   rejectedPhotos: RejectedPhoto[];
   /** Live events with an unresolved note or setlist conflict. */
   conflictEventIds: EventId[];

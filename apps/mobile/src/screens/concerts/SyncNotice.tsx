@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AccountDeletedBanner } from '../../components/account/AccountDeletedBanner';
 import { DeletedConflictsBanner } from '../../components/account/DeletedConflictsBanner';
+import { RowQuotaBanner } from '../../components/account/RowQuotaBanner';
 import { SessionExpiredBanner } from '../../components/account/SessionExpiredBanner';
 import { isLongTransfer, SyncProgressCard } from '../../components/account/SyncProgressCard';
 import { layoutStyles } from '../../components/theme';
@@ -19,6 +20,7 @@ export function SyncNotice(): ReactNode {
     if (status?.isAccountDeleted)
       return <AccountDeletedBanner onChoose={() => void showDeletedAccountPrompt()} />;
     if (status?.state === 'sessionExpired') return <SessionExpiredBanner />;
+    if (status?.isRowQuotaExceeded) return <RowQuotaBanner />;
     if (status?.progress && isLongTransfer(status.progress))
       return <SyncProgressCard progress={status.progress} />;
     return deletedConflictCount > 0 && <DeletedConflictsBanner eventCount={deletedConflictCount} />;

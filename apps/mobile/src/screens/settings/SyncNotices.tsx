@@ -5,6 +5,7 @@ import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { AccountDeletedBanner } from '../../components/account/AccountDeletedBanner';
 import { DeletedConflictsBanner } from '../../components/account/DeletedConflictsBanner';
+import { RowQuotaBanner } from '../../components/account/RowQuotaBanner';
 import { SessionExpiredBanner } from '../../components/account/SessionExpiredBanner';
 import { isLongTransfer, SyncProgressCard } from '../../components/account/SyncProgressCard';
 import { Banner, type BannerProps } from '../../components/states/Banner';
@@ -32,7 +33,7 @@ export function SyncNotices({ status }: { status: SyncStatus }): ReactNode {
   const signedOutEvents = useSignedOutEvents();
   const deletedConflictCount = useDeletedEventConflicts().size;
   const showDeletedAccountPrompt = useDeletedAccountPrompt();
-  const isQuotaExceeded = rejectedPhotos.some((photo) => photo.reason === 'quotaExceeded');
+  const isPhotoQuotaExceeded = rejectedPhotos.some((photo) => photo.reason === 'quotaExceeded');
 
   function createReviewAction(title: string, getEventIds: () => EventId[]): BannerProps['action'] {
     return {
@@ -46,6 +47,7 @@ export function SyncNotices({ status }: { status: SyncStatus }): ReactNode {
   return (
     <>
       {state === 'sessionExpired' && <SessionExpiredBanner />}
+      {status.isRowQuotaExceeded && <RowQuotaBanner />}
       {progress && isLongTransfer(progress) && <SyncProgressCard progress={progress} />}
       {signedOutEvents.eventCount > 0 && (
         <Banner
@@ -88,7 +90,7 @@ export function SyncNotices({ status }: { status: SyncStatus }): ReactNode {
           iconColor="warning"
           title={`${formatCount(rejectedPhotos.length, 'photo')} only on this phone`}
           message={
-            isQuotaExceeded
+            isPhotoQuotaExceeded
               ? 'Your account’s photo storage is full. Remove some photos to make room.'
               : 'The server can’t accept the file. Remove the photo and add it again.'
           }

@@ -5,19 +5,19 @@ import { getSyncFailure } from '../../domain/sync/apiError';
 import type { RejectedPhoto, SyncStatus } from '../../domain/sync/syncStatus';
 import { clearMissingFilePaths, deleteRemovedPhotoFiles, downloadPhoto, uploadPhoto } from './photoTransfers';
 import type { SyncContext } from './syncContext';
-import { syncRows } from './syncRows';
+import { syncRows, type RowSyncResult } from './syncRows';
 
 /** Rows sync again after this many photos, so that an edit does not wait for a long queue of files. */
 const PHOTOS_PER_CHUNK = 20;
 
-export type SyncResult = Pick<SyncStatus, 'heldBackRows' | 'rejectedPhotos'>;
+export type SyncResult = RowSyncResult & Pick<SyncStatus, 'rejectedPhotos'>;
 
 /** One complete sync of rows and photo files. The caller runs one at a time per database. */
 export async function runSync(context: SyncContext): Promise<SyncResult> {
   const { database, clock, reportProgress } = context;
   const rejectedPhotos: RejectedPhoto[] = [];
   const transferErrors: unknown[] = [];
-  let heldBackRows = await syncRows(context);
+  let rowSyncResult = await syncRows(context);
 
   async function transferPhotos<Photo>(
     phase: 'upload' | 'download',
@@ -36,7 +36,7 @@ export async function runSync(context: SyncContext): Promise<SyncResult> {
           transferErrors.push(error);
         }
       }
-      heldBackRows = await syncRows(context);
+      rowSyncResult = await syncRows(context);
     }
   }
 
@@ -53,5 +53,5 @@ export async function runSync(context: SyncContext): Promise<SyncResult> {
   if (transferErrors.length > 0) throw transferErrors[0];
 
   await setLastSyncAt(database, clock.getNow().toISOString());
-  return { heldBackRows, rejectedPhotos };
+  return { ...rowSyncResult, rejectedPhotos };
 }

@@ -21,6 +21,7 @@ const INITIAL_STATUS: SyncStatus = {
   progress: null,
   pendingCount: 0,
   heldBackRows: [],
+  isRowQuotaExceeded: false,
   rejectedPhotos: [],
   conflictEventIds: [],
   lastSyncAt: null,

@@ -139,3 +139,12 @@ describe('the notice of a deleted event with a conflicting note', () => {
     expect(screen.getByText(/30 days left/)).toBeOnTheScreen();
   });
 });
+
+test('a full account is reported on Concerts', async () => {
+  const context = await createSignedInDevice();
+  context.syncApi.pushChanges.mockRejectedValue(new ApiError('quotaExceeded', 'refused'));
+
+  await launchApp(context);
+
+  expect(screen.getByText('Your account is full')).toBeOnTheScreen();
+});

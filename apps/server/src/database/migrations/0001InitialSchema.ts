@@ -18,7 +18,9 @@ CREATE TABLE accounts (
   apple_subject text UNIQUE,
   encrypted_apple_token text,
   revision integer NOT NULL DEFAULT 0,
-  commit_id uuid
+  commit_id uuid,
+  live_row_count integer NOT NULL DEFAULT 0,
+  total_row_count integer NOT NULL DEFAULT 0
 );
 CREATE TABLE account_deletions (owner_id uuid PRIMARY KEY, encrypted_apple_token text);
 CREATE TABLE sessions (

@@ -23,6 +23,8 @@ export interface PendingRecord {
   record: { id: string };
 }
 
+export type PushScope = 'all' | 'deletions';
+
 const RECORD_SCHEMAS = {
   artists: artistSchema,
   venues: venueSchema,
@@ -65,6 +67,7 @@ function validateRow(tableName: SyncedTableName, row: Schema[SyncedTableName]): 
 export function readPendingRecords(
   database: Database,
   { excludedIds, maxRowCount }: PendingRowFilter,
+  scope: PushScope,
 ): Promise<{ records: PendingRecord[]; heldBackRows: HeldBackRow[] }> {
   return database.transaction().execute(async (transaction) => {
     const results: (PendingRecord | HeldBackRow)[] = [];
@@ -72,6 +75,7 @@ export function readPendingRecords(
 
     for (const { tableName, deleted } of PUSH_ORDER) {
       if (results.length === maxRowCount) break;
+      if (scope === 'deletions' && !deleted) continue;
       const rows = await listPendingRows(transaction, tableName, deleted, getFilter());
       results.push(...rows.map((row) => validateRow(tableName, row)));
       const tombstones = deleted ? await listPendingTombstones(transaction, tableName, getFilter()) : [];
