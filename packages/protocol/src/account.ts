@@ -31,7 +31,7 @@ export const accessTokenSchema = z.object({ accessToken: tokenSchema });
 export const refreshTokenSchema = z.object({ refreshToken: tokenSchema });
 
 /** `email` is null for an account that signs in with Apple. */
-export const accountSchema = z.object({ ownerId: idSchema, email: z.string().nullable() });
+const accountSchema = z.object({ ownerId: idSchema, email: z.string().nullable() });
 
 export const sessionSchema = z.object({
   account: accountSchema,

@@ -13,6 +13,10 @@ import type { EventTexts, TextConflict } from '../domain/sync/textConflicts';
 
 export type SqlBoolean = 0 | 1;
 
+export function toSqlBoolean(value: boolean): SqlBoolean {
+  return value ? 1 : 0;
+}
+
 export interface SyncColumns {
   updatedAt: IsoDateTime;
   deleted: SqlBoolean;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { normalizeEventFields } from '../../domain/events/eventFields';
 import type { ArtistId, EventFields, EventId, IsoDateTime, VenueId } from '../../domain/records';
 import { upsertRows } from '../bulkStatements';
-import type { Database, EventRow, SyncColumns } from '../schema';
+import { toSqlBoolean, type Database, type EventRow, type SyncColumns } from '../schema';
 import { applyRowChanges, getInitialSyncColumns } from '../syncColumns';
 
 export interface EventContent extends EventFields {
@@ -22,10 +22,14 @@ export function serializeArtistIds(artistIds: readonly ArtistId[]): string {
 export function getEventColumns(event: EventContent): Omit<EventRow, 'id' | 'createdAt' | keyof SyncColumns> {
   return {
     ...normalizeEventFields(event),
-    cancelled: event.cancelled ? 1 : 0,
+    cancelled: toSqlBoolean(event.cancelled),
     artistIds: serializeArtistIds(event.artistIds),
     venueId: event.venueId,
   };
+}
+
+export function getEventFields(eventRow: EventRow): EventFields {
+  return normalizeEventFields({ ...eventRow, cancelled: eventRow.cancelled === 1 });
 }
 
 export function createEventRow(eventId: EventId, event: EventContent, now: IsoDateTime): EventRow {

@@ -23,7 +23,7 @@ export async function getVenueRow(database: Database, venueId: VenueId): Promise
   return venueRow;
 }
 
-export function listLiveVenuesByName(database: Database, name: string): Promise<VenueRow[]> {
+function listLiveVenuesByName(database: Database, name: string): Promise<VenueRow[]> {
   return database
     .selectFrom('venues')
     .selectAll()

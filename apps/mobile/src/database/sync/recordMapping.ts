@@ -6,11 +6,14 @@ import type {
 } from '@concert-history/protocol/records';
 import { getNameKey } from '../../domain/text';
 import { parseArtistIds } from '../records/eventRepository';
-import type { EventRow, PhotoRow, Schema, SqlBoolean, SyncColumns, SyncedTableName } from '../schema';
-
-function toSqlBoolean(value: boolean): SqlBoolean {
-  return value ? 1 : 0;
-}
+import {
+  toSqlBoolean,
+  type EventRow,
+  type PhotoRow,
+  type Schema,
+  type SyncColumns,
+  type SyncedTableName,
+} from '../schema';
 
 export function toNamedRow<NamedRecord extends ArtistRecord | VenueRecord>(
   record: NamedRecord,

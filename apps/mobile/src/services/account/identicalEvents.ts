@@ -1,8 +1,7 @@
 import type { OwnerData } from '../../database/account/ownerDataRepository';
-import { parseArtistIds } from '../../database/records/eventRepository';
+import { getEventFields, parseArtistIds } from '../../database/records/eventRepository';
 import type { PhotoMatchRow } from '../../database/schema';
 import { compareStrings, groupByKey, indexById } from '../../domain/collections';
-import { normalizeEventFields } from '../../domain/events/eventFields';
 import { getAutoPhotoId } from '../../domain/photos/photoMatching';
 import type { EventId, PhotoId } from '../../domain/records';
 import { getVenueKey } from '../../domain/venues/venueIdentity';
@@ -20,7 +19,7 @@ function listContentKeys({ events, artists, venues }: OwnerData): { id: EventId;
     .map((row) => ({
       id: row.id,
       contentKey: JSON.stringify([
-        normalizeEventFields({ ...row, cancelled: row.cancelled === 1 }),
+        getEventFields(row),
         parseArtistIds(row).map((artistId) => artistsById.get(artistId)?.nameKey ?? artistId),
         venueKeysById.get(row.venueId) ?? row.venueId,
       ]),

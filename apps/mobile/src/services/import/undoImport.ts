@@ -4,9 +4,10 @@ import {
   listUnusedArtists,
   listUnusedVenues,
 } from '../../database/import/importRepository';
-import type { EventRow, SyncColumns } from '../../database/schema';
+import type { EventRow } from '../../database/schema';
 import { applyRowChanges } from '../../database/syncColumns';
 import { indexById } from '../../domain/collections';
+import type { SyncedRow } from '../../domain/sync/rowResolution';
 import type { WriteContext } from '../serviceContext';
 import type { ImportReceipt } from './importReceipt';
 import { createScheduler } from './scheduler';
@@ -18,8 +19,6 @@ export interface UndoImportResult {
   /** Imported events that stay because the user has edited them or added photos. */
   keptEventCount: number;
 }
-
-type SyncedRow = SyncColumns & { id: string };
 
 const EXTENDED_COLUMNS = [
   'artistIds',

@@ -4,6 +4,7 @@ import { loadEventSummaries } from '../../database/records/catalogRepository';
 import {
   createEventRow,
   getEventColumns,
+  getEventFields,
   getEventRow,
   parseArtistIds,
 } from '../../database/records/eventRepository';
@@ -72,7 +73,7 @@ async function updateEvent(
     {
       opened: normalizeEventFields(openedEvent),
       edited: normalizeEventFields(draft),
-      stored: normalizeEventFields({ ...storedRow, cancelled: storedRow.cancelled === 1 }),
+      stored: getEventFields(storedRow),
     },
     ['date', 'endDate'],
   );

@@ -34,7 +34,7 @@ export function getCombinationKey({ date, role, cancelled, venue }: EventDraft):
 }
 
 /** Equal for the same artists in any order. */
-export function getLineupKey(draft: EventDraft): string {
+function getLineupKey(draft: EventDraft): string {
   return draft.artistNames.map(getNameKey).sort().join('\n');
 }
 

@@ -35,7 +35,7 @@ function createRowExample(text: string, row: TableRow, context: RowContext): Dat
   return createDateExample(text, context.parseDate(text), defaultYear, context.today);
 }
 
-export function getDateExample(row: TableRow, context: RowContext): DateExample {
+function getDateExample(row: TableRow, context: RowContext): DateExample {
   return createRowExample(getDateText(row, context), row, context);
 }
 
