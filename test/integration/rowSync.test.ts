@@ -233,3 +233,17 @@ test('an expired access token is refreshed once', async () => {
 
   expect(phone.network.requestNames).toEqual(['pullChanges', 'refreshSession', 'pullChanges']);
 });
+
+test('a page with an invalid row is not stored', async () => {
+  await insertTestEvent(phone);
+  await syncDevices(phone);
+  const expectedEvents = await listEvents(tablet);
+  tablet.network.interceptors.pullChanges = async (sendRequest) => {
+    const page = await sendRequest();
+    page.changes.events[0].date = '2023-02-30';
+    return page;
+  };
+
+  expect(await tablet.scheduler.syncNow()).toBe('failed');
+  expect(await listEvents(tablet)).toEqual(expectedEvents);
+});

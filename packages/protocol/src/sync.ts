@@ -25,7 +25,7 @@ const changesSchema = z.object({
   tombstones: z.array(tombstoneSchema),
 });
 
-const pulledChangesSchema = changesSchema.extend({ photos: z.array(pulledPhotoSchema) });
+export const pulledChangesSchema = changesSchema.extend({ photos: z.array(pulledPhotoSchema) });
 
 export function createEmptyChanges(): PulledChanges {
   return { artists: [], venues: [], events: [], photos: [], tombstones: [] };
@@ -53,14 +53,22 @@ export const pullRequestSchema = z.object({
   maxRowCount: z.int().min(1).max(MAX_SYNC_ROW_COUNT),
 });
 
-export const pullResponseSchema = z.discriminatedUnion('status', [
-  z.object({
-    status: z.literal('ok'),
-    changes: pulledChangesSchema,
-    cursor: cursorSchema,
-    headRevision: z.int().describe('More pages follow while cursor.revision is lower.'),
-  }),
-  z.object({ status: z.literal('reset') }).describe('The cursor is unknown, as after a server restore.'),
+const pageSchema = z.object({
+  status: z.literal('ok'),
+  changes: pulledChangesSchema,
+  cursor: cursorSchema,
+  headRevision: z.int().describe('More pages follow while cursor.revision is lower.'),
+});
+const resetSchema = z
+  .object({ status: z.literal('reset') })
+  .describe('The cursor is unknown, as after a server restore.');
+
+export const pullResponseSchema = z.discriminatedUnion('status', [pageSchema, resetSchema]);
+
+/** Leaves `changes` for `pulledChangesSchema`, so that the device can request the next page first. */
+export const pullEnvelopeSchema = z.discriminatedUnion('status', [
+  pageSchema.extend({ changes: z.unknown() }),
+  resetSchema,
 ]);
 
 export const pushRequestSchema = z.object({
@@ -83,5 +91,6 @@ export type Changes = z.infer<typeof changesSchema>;
 export type PulledChanges = z.infer<typeof pulledChangesSchema>;
 export type PullRequest = z.infer<typeof pullRequestSchema>;
 export type PullResponse = z.infer<typeof pullResponseSchema>;
+export type PullEnvelope = z.infer<typeof pullEnvelopeSchema>;
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;

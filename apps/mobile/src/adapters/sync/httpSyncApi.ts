@@ -1,5 +1,5 @@
 import { getPhotoUrlPath, PHOTO_FIELD_NAME, uploadResponseSchema } from '@concert-history/protocol/photos';
-import { pullResponseSchema, pushResponseSchema } from '@concert-history/protocol/sync';
+import { pullEnvelopeSchema, pushResponseSchema } from '@concert-history/protocol/sync';
 import type { SyncApi } from '../../ports/sync/syncApi';
 import { createHttpClient } from './httpClient';
 
@@ -12,7 +12,7 @@ export function createHttpSyncApi(baseUrl: string): SyncApi {
     pullChanges: (json, options) =>
       client.requestJson(
         { ...options, method: 'POST', path: '/sync/pull', json, timeoutMs: ROWS_TIMEOUT_MS },
-        pullResponseSchema,
+        pullEnvelopeSchema,
       ),
     pushChanges: (json, options) =>
       client.requestJson(

@@ -32,6 +32,7 @@ export async function deleteTombstones(
   tableName: SyncedTableName,
   ids: readonly string[],
 ): Promise<void> {
+  if (ids.length === 0) return;
   await database
     .deleteFrom('tombstones')
     .where('tableName', '=', tableName)

@@ -26,11 +26,12 @@ export async function readPage(
 ): Promise<Page | undefined> {
   const isAfterCursor = sql`owner_id = ${ownerId} AND revision > ${cursor.revision}::bigint`;
 
+  // With a constant limit, the planner underestimates a large account and sorts all its rows for each page.
   const candidateQueries = TABLE_NAMES.map((tableName) => {
     const byteCount = tableName === 'tombstones' ? sql.lit(TOMBSTONE_BYTES) : sql`row_byte_count`;
     return sql`(
       SELECT revision, ${byteCount} AS byte_count FROM ${sql.table(tableName)}
-      WHERE ${isAfterCursor} ORDER BY revision LIMIT ${maxRowCount}
+      WHERE ${isAfterCursor} ORDER BY revision LIMIT (SELECT ${maxRowCount}::integer)
     )`;
   });
   const recordLists = TABLE_NAMES.map((tableName) => {

@@ -1,15 +1,20 @@
-import { countChanges, INITIAL_CURSOR, type Cursor, type PullResponse } from '@concert-history/protocol/sync';
+import {
+  INITIAL_CURSOR,
+  pulledChangesSchema,
+  type Cursor,
+  type PullEnvelope,
+} from '@concert-history/protocol/sync';
 import { getCursor, resetSyncState, setCursor } from '../../../database/sync/cursorRepository';
 import { settleBoth } from '../settleBoth';
 import type { SyncContext } from '../syncContext';
 import { applyPulledChanges } from './applyPulledChanges';
 
-type PullPage = Extract<PullResponse, { status: 'ok' }>;
+type PullPage = Extract<PullEnvelope, { status: 'ok' }>;
 
 function requestPage(
   { syncApi, sendAuthorized, maxRowCount }: SyncContext,
   cursor: Cursor,
-): Promise<PullResponse> {
+): Promise<PullEnvelope> {
   return sendAuthorized((options) => syncApi.pullChanges({ cursor, maxRowCount }, options));
 }
 
@@ -17,9 +22,8 @@ async function storePage(
   { database, changeBuffer }: SyncContext,
   { changes, cursor }: PullPage,
 ): Promise<void> {
-  if (countChanges(changes) === 0) return;
   await database.transaction().execute(async (transaction) => {
-    await applyPulledChanges(transaction, changes);
+    await applyPulledChanges(transaction, pulledChangesSchema.parse(changes));
     await setCursor(transaction, cursor);
   });
   changeBuffer.markDataChanged();
@@ -45,5 +49,5 @@ export async function pullChanges(context: SyncContext): Promise<void> {
       [response] = await settleBoth(requestPage(context, response.cursor), storePage(context, response));
     }
   }
-  await storePage(context, response);
+  if (response.cursor.revision > startCursor.revision) await storePage(context, response);
 }
