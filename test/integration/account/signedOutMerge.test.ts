@@ -107,3 +107,12 @@ test('a merge of an event that both databases have keeps the older note as a con
   expect(await listEvents(phone)).toContainEqual(expect.objectContaining({ id: eventId, note: 'Newer' }));
   expect(await listTextConflicts(phone.database, eventId)).toMatchObject([{ otherText: 'Older' }]);
 });
+
+test('signing out during the sync before a merge leaves the records signed out', async () => {
+  const merge = mergeSignedOutDatabase(phone, phone.scheduler);
+
+  await phone.scheduler.stop();
+  await merge;
+
+  expect(await countSignedOutEvents(phone)).toBe(1);
+});

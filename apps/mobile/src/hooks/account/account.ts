@@ -9,7 +9,7 @@ import {
 import type { AccountSession } from '../../services/session';
 import type { Mutation } from '../queryClient';
 import { useSession } from '../useServiceContext';
-import { accountChangeKey } from './accountChange';
+import { accountChangeKey, recordTransferScope } from './accountChange';
 
 const DELETION_FAILURE_MESSAGES = {
   unreachable: 'Couldn’t reach the server. Check your connection and try again.',
@@ -45,6 +45,7 @@ export function useDeleteAccount(): Mutation<DeletionOptions, DeleteAccountResul
   const { reloadSession } = useSession();
   return useMutation({
     mutationKey: accountChangeKey,
+    scope: recordTransferScope,
     mutationFn: (options) => deleteAccount(context, syncScheduler, options),
     onSuccess({ status }) {
       if (status === 'deleted') {

@@ -7,3 +7,6 @@ export const accountChangeKey = ['accountChange'];
 export function useIsAccountChanging(): boolean {
   return useIsMutating({ mutationKey: accountChangeKey }) > 0;
 }
+
+/** Mutations that move records between two databases run in turn, or one could erase what the other has copied. */
+export const recordTransferScope = { id: 'recordTransfer' };

@@ -1,13 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { finishAccountDeletion, type DeletionOptions } from '../../services/account/deleteAccount';
 import { useSession } from '../useServiceContext';
-import { accountChangeKey } from './accountChange';
+import { accountChangeKey, recordTransferScope } from './accountChange';
 
 /** The returned function asks whether to keep or erase the records of a deleted account, and then signs out. */
 export function useDeletedAccountPrompt(): () => Promise<void> {
   const { context, accountSession, reloadSession } = useSession();
   const { mutate } = useMutation({
     mutationKey: accountChangeKey,
+    scope: recordTransferScope,
     async mutationFn(options: DeletionOptions) {
       if (accountSession)
         await finishAccountDeletion(accountSession.context, accountSession.syncScheduler, options);

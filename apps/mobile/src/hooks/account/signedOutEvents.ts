@@ -7,6 +7,7 @@ import { reloadQueries } from '../queryClient';
 import { recordKeys } from '../records/catalog';
 import { useFormatter } from '../useDependencies';
 import { useSession } from '../useServiceContext';
+import { recordTransferScope } from './accountChange';
 
 const signedOutCountKey = ['signedOutEventCount'];
 
@@ -28,7 +29,7 @@ export function useSignedOutEvents(): SignedOutEvents {
   });
   const { mutate, isPending } = useMutation({
     mutationKey: recordKeys.all,
-    scope: { id: 'signedOutMerge' },
+    scope: recordTransferScope,
     mutationFn: (session: AccountSession) => mergeSignedOutDatabase(session.context, session.syncScheduler),
     onSettled: () =>
       Promise.all(

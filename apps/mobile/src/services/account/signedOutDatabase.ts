@@ -27,8 +27,10 @@ export async function mergeSignedOutDatabase(
   context: SignedInContext,
   scheduler: SyncScheduler,
 ): Promise<void> {
-  // The copy can recognize only those of the account's events that the device has. A failed sync does not block it.
-  await scheduler.syncNow();
+  // Identical events are recognized only once the device has them. An unreachable server does not block the merge.
+  const outcome = await scheduler.syncNow();
+  if (outcome === 'stopped' || outcome === 'accountDeleted') return;
+
   await withSignedOutDatabase(context, async (signedOut) => {
     await copyOwnerData(context.photoFileStore, signedOut, context);
     await eraseOwnerData(context.photoFileStore, signedOut.database);
