@@ -112,6 +112,19 @@ describe('an editor that is open during a sync', () => {
   });
 });
 
+test('a rename reaches the duplicate that sync merged the opened artist or venue into', async () => {
+  const { artists, venue } = await insertTestEvent(phone, { artistNames: ['Juno'] });
+  await syncDevices(phone);
+
+  await renameArtist(phone, { ...artists[0], name: 'Juno Vale' });
+  await editVenue(phone, venue, { name: 'Dock' });
+
+  expect(await syncAndFindEvent()).toMatchObject({
+    artistNames: ['Juno Vale', 'Okra'],
+    venue: { name: 'Dock' },
+  });
+});
+
 test("a save without a change does not revert another device's edit", async () => {
   await syncDevices(phone);
   await editEvent(tablet, event.id, { rating: 5 });

@@ -9,24 +9,32 @@ import {
   parseArtistIds,
   serializeArtistIds,
 } from '../../database/records/eventRepository';
-import { applyRowChanges } from '../../database/syncColumns';
+import { applyRowChanges, hasRowChanges } from '../../database/syncColumns';
 import type { Artist, ArtistId } from '../../domain/records';
 import type { WriteContext } from '../serviceContext';
 import { changeEventReferences, countLiveEvents, type DeleteResult } from './eventReferences';
+import { restoreArtist } from './restoreEvent';
 
 export type RenameArtistResult = { status: 'renamed' } | { status: 'duplicate'; existingArtist: Artist };
 
+/** If sync has deleted the artist since the editor opened, the new name restores it or goes to its duplicate. */
 export function renameArtist(
   { database, clock }: WriteContext,
   { id, name }: Artist,
 ): Promise<RenameArtistResult> {
   const now = clock.getNow().toISOString();
   return database.transaction().execute(async (transaction) => {
-    const existingArtist = (await listLiveArtistsByName(transaction, [name])).find((row) => row.id !== id);
+    const artistId = await restoreArtist(transaction, id, now);
+    const existingArtist = (await listLiveArtistsByName(transaction, [name])).find(
+      (row) => row.id !== artistId,
+    );
     if (existingArtist) return { status: 'duplicate', existingArtist };
 
-    const artistRow = await getArtistRow(transaction, id);
-    await upsertRows(transaction, 'artists', [applyRowChanges(artistRow, getArtistColumns(name), now)]);
+    const artistRow = await getArtistRow(transaction, artistId);
+    const changes = getArtistColumns(name);
+    if (hasRowChanges(artistRow, changes)) {
+      await upsertRows(transaction, 'artists', [applyRowChanges(artistRow, changes, now)]);
+    }
     return { status: 'renamed' };
   });
 }

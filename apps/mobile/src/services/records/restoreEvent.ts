@@ -9,7 +9,12 @@ import type { WriteContext } from '../serviceContext';
 
 type EventReferences = Pick<ConcertEvent, 'artistIds' | 'venueId'>;
 
-async function restoreArtist(database: Database, artistId: ArtistId, now: IsoDateTime): Promise<ArtistId> {
+/** Returns the id of the restored artist, or of its live duplicate. */
+export async function restoreArtist(
+  database: Database,
+  artistId: ArtistId,
+  now: IsoDateTime,
+): Promise<ArtistId> {
   const [artistRow] = await listArtistRows(database, [artistId]);
   if (!artistRow?.deleted) return artistId;
 
@@ -19,6 +24,7 @@ async function restoreArtist(database: Database, artistId: ArtistId, now: IsoDat
   return artistId;
 }
 
+/** Returns the id of the restored venue, or of its live duplicate. */
 export async function restoreVenue(database: Database, venueId: VenueId, now: IsoDateTime): Promise<VenueId> {
   const venueRow = await findVenueRow(database, venueId);
   if (!venueRow?.deleted) return venueId;
