@@ -1,6 +1,9 @@
 import { assert, asyncProperty, nat, noBias, noShrink } from 'fast-check';
 import { loadCatalog } from '../../apps/mobile/src/database/records/catalogRepository';
-import { countPendingRows } from '../../apps/mobile/src/database/sync/pendingRepository';
+import {
+  countPendingRows,
+  VERSIONED_TABLE_NAMES,
+} from '../../apps/mobile/src/database/sync/pendingRepository';
 import { groupByKey, indexById } from '../../apps/mobile/src/domain/collections';
 import { getNameKey } from '../../apps/mobile/src/domain/text';
 import { setUpTestServer } from '../../apps/server/test/support/testServer';
@@ -83,6 +86,20 @@ function expectNoDuplicateName(recordsById) {
   expect(nameKeys).toEqual([...new Set(nameKeys)]);
 }
 
+async function expectExactRowCounts({ ownerId, database }, records) {
+  const account = await server.dependencies.database
+    .selectFrom('accounts')
+    .selectAll()
+    .where('id', '=', ownerId)
+    .executeTakeFirst();
+  const rows = [];
+  for (const tableName of VERSIONED_TABLE_NAMES)
+    rows.push(...(await database.selectFrom(tableName).select('id').execute()));
+
+  expect(account.live_row_count).toBe(Object.values(records).reduce((sum, { size }) => sum + size, 0));
+  expect(account.total_row_count).toBe(rows.length);
+}
+
 test(
   'three devices converge without loss under network, clock and server faults',
   () =>
@@ -99,6 +116,7 @@ test(
         expectNoDanglingReference(records);
         expectNoDuplicateName(records.artists);
         expectNoDuplicateName(records.venues);
+        await expectExactRowCounts(devices.at(-1), records);
         await disposeSimulation(simulation);
       }),
       { seed: SEED, numRuns: RUN_COUNT, includeErrorInReport: true },

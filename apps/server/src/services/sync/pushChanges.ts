@@ -1,27 +1,21 @@
-import {
-  countChanges,
-  type Changes,
-  type PushRequest,
-  type PushResponse,
-} from '@concert-history/protocol/sync';
+import { countChanges, type PushRequest, type PushResponse } from '@concert-history/protocol/sync';
 import type { Database } from '../../database/schema';
 import { createCommit } from '../../database/sync/commitRepository';
 import { storeChanges } from '../../database/sync/pushRepository';
-import { addToRowCounts, getRowCountDeltas } from '../../database/sync/rowCountRepository';
+import { addToRowCounts, type RowCounts } from '../../database/sync/rowCountRepository';
 import { RequestError } from '../requestError';
 import type { ServiceContext } from '../serviceContext';
 
 /** Deleted rows and tombstones take storage too, so the total is limited to this multiple of `rowQuota`. */
 const TOTAL_QUOTA_FACTOR = 4;
 
-/** Refuses only `changes` that increase a count, so that an account over its quota can still edit and delete. */
+/** Refuses only `deltas` that increase a count, so that an account over its quota can still edit and delete. */
 async function reserveRowQuota(
   transaction: Database,
   ownerId: string,
-  changes: Changes,
+  deltas: RowCounts,
   rowQuota: number,
 ): Promise<void> {
-  const deltas = await getRowCountDeltas(transaction, ownerId, changes);
   if (deltas.liveCount === 0 && deltas.totalCount === 0) return;
 
   const { liveCount, totalCount } = await addToRowCounts(transaction, ownerId, deltas);
@@ -47,8 +41,12 @@ export function pushChanges(
     const nextCursor = await createCommit(transaction, ownerId, countChanges(changes), cursor);
     if (!nextCursor) return { status: 'stale' };
 
-    await reserveRowQuota(transaction, ownerId, changes, rowQuota);
-    await storeChanges({ transaction, ownerId, now: clock.getNow() }, changes, nextCursor.revision);
+    const deltas = await storeChanges(
+      { transaction, ownerId, now: clock.getNow() },
+      changes,
+      nextCursor.revision,
+    );
+    await reserveRowQuota(transaction, ownerId, deltas, rowQuota);
     return { status: 'ok', cursor: nextCursor };
   });
 }
