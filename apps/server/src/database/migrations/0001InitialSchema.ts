@@ -91,11 +91,13 @@ CREATE TABLE tombstones (
   PRIMARY KEY (owner_id, id, table_name)
 );
 
-CREATE INDEX ON artists (owner_id, revision);
-CREATE INDEX ON venues (owner_id, revision);
-CREATE INDEX ON events (owner_id, revision);
-CREATE INDEX ON photos (owner_id, revision);
-CREATE INDEX ON tombstones (owner_id, revision);
+-- The condition restricts these indexes to queries by revision. Otherwise, for an account that its statistics
+-- lack, the planner can answer a lookup by id with a scan of the whole account.
+CREATE INDEX ON artists (owner_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON venues (owner_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON events (owner_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON photos (owner_id, revision) WHERE revision IS NOT NULL;
+CREATE INDEX ON tombstones (owner_id, revision) WHERE revision IS NOT NULL;
 CREATE INDEX ON artists (deleted_at) WHERE deleted_at IS NOT NULL;
 CREATE INDEX ON venues (deleted_at) WHERE deleted_at IS NOT NULL;
 CREATE INDEX ON events (deleted_at) WHERE deleted_at IS NOT NULL;
