@@ -1,6 +1,6 @@
 import { loadCatalog } from '../../../src/database/records/catalogRepository';
-import { createEventDraft } from '../../../src/domain/forms/eventForm';
 import { getInitialSyncColumns } from '../../../src/database/syncColumns';
+import { createEventDraft } from '../../../src/domain/forms/eventForm';
 import { undoImport } from '../../../src/services/import/undoImport';
 import { TEST_TIMESTAMP } from '../../support/builders';
 import { insertTestEvent } from '../../support/testContext';
