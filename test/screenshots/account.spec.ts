@@ -47,16 +47,49 @@ async function editNote(app, note) {
   await app.pressButton('Back');
 }
 
-test('conflicting note', async ({ app, secondApp, server, context, captureScreen }) => {
+async function shareEventAndEditOffline({ app, secondApp, server, context }) {
   await signInOnBothDevices(server, app, secondApp);
   await app.addEvents([{}]);
   await syncNow(app);
   await syncNow(secondApp);
   await context.setOffline(true);
   await editNote(app, 'Second encore from the balcony.');
+}
+
+test('conflicting note', async ({ app, secondApp, server, context, captureScreen }) => {
+  await shareEventAndEditOffline({ app, secondApp, server, context });
   await editNote(secondApp, 'Walked home along the water.');
   await syncNow(secondApp);
   await context.setOffline(false);
   await app.pressButton(/Two versions$/);
   await captureScreen('event-conflict');
+});
+
+test('note that lost to a deletion, then an account deleted elsewhere', async ({
+  app,
+  secondApp,
+  server,
+  context,
+  captureScreen,
+}) => {
+  await shareEventAndEditOffline({ app, secondApp, server, context });
+  await secondApp.swipeRow(/^Juno Vale/, 'left');
+  await secondApp.pressButton('Delete');
+  await secondApp.pressDialogButton('Delete');
+  await syncNow(secondApp);
+  await context.setOffline(false);
+  await app.getButton('Choose what to keep').waitFor();
+  await captureScreen('concerts-deleted-conflict');
+  await app.pressButton('Choose what to keep');
+  await captureScreen('recently-deleted-conflict');
+  await app.goBack();
+
+  await secondApp.openTab('Settings');
+  await secondApp.pressButton('Delete account');
+  await secondApp.pressDialogButton('Delete everything');
+  await secondApp.getText('Your account has been deleted').waitFor();
+  await app.openTab('Settings');
+  await app.pressButton(/^Sync now/);
+  await app.getButton('Keep or erase them').waitFor();
+  await captureScreen('settings-account-deleted');
 });

@@ -13,8 +13,7 @@ export async function openPreviewConnection(
   return {
     close: () => connection.close(),
     execute(statement, parameters) {
-      if (!fault || !statement.startsWith('select * from "events"'))
-        return connection.execute(statement, parameters);
+      if (!fault || !statement.includes('eventsJson')) return connection.execute(statement, parameters);
       return new Promise(
         (_, reject) => fault === 'unreadable' && reject(new Error('Preview parameter database=unreadable')),
       );

@@ -108,3 +108,15 @@ describe.each([
     expect(listButtonLabels(/ concerts?$/)).toEqual([expect.stringContaining(targetName)]);
   });
 });
+
+test('saving an unchanged artist keeps a rename that arrived while the editor was open', async () => {
+  const { database } = await renderApp({ events: [{}] });
+  await selectOption('Artist');
+  await pressButton('Juno Vale, 1 concert');
+  await pressButton('Edit');
+  await database.updateTable('artists').set({ name: 'Renamed' }).execute();
+
+  await pressButton('Save');
+
+  expect(await database.selectFrom('artists').select('name').execute()).toEqual([{ name: 'Renamed' }]);
+});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { UNKNOWN_VENUE } from '../../src/domain/venues/venueIdentity';
 import { chooseMenuAction, getButton, pressButton, pressDialogButton } from '../support/interactions';
-import { listStoredEvents, renderApp } from '../support/renderApp';
+import { createTestDevice, launchApp, listStoredEvents, renderApp } from '../support/renderApp';
 
 async function openEvent(events) {
   const context = await renderApp({ events });
@@ -60,6 +60,16 @@ test('a venue with a city but no position is placed by choosing among the namesa
   await pressButton('Save');
 
   expect(await listStoredEvents(context)).toMatchObject([{ venue: { lat: expect.closeTo(43.66, 1) } }]);
+});
+
+test('an event whose venue sync has not delivered says so', async () => {
+  const context = await createTestDevice({ events: [{}] });
+  await context.database.deleteFrom('venues').execute();
+  await launchApp(context);
+
+  await pressButton(/^Juno Vale, Unknown venue/);
+
+  expect(screen.getByText('The venue is on its way')).toBeOnTheScreen();
 });
 
 test('deleting the event returns to the list', async () => {

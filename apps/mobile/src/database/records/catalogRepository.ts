@@ -1,7 +1,8 @@
+import { jsonArrayFrom } from 'kysely/helpers/sqlite';
 import { indexById } from '../../domain/collections';
 import { compareEventsNewestFirst } from '../../domain/events/catalog';
 import type { Artist, Catalog, EventSummary, Venue } from '../../domain/records';
-import { UNKNOWN_VENUE } from '../../domain/venues/venueIdentity';
+import { UNDELIVERED_VENUE } from '../../domain/venues/venueIdentity';
 import { buildValueList } from '../bulkStatements';
 import type { Database, EventRow } from '../schema';
 import { parseArtistIds } from './eventRepository';
@@ -18,11 +19,31 @@ const VENUE_COLUMNS = [
   'providerPlaceId',
 ] as const;
 
+const EVENT_COLUMNS = [
+  'id',
+  'date',
+  'endDate',
+  'role',
+  'artistIds',
+  'venueId',
+  'title',
+  'tourName',
+  'note',
+  'rating',
+  'companions',
+  'setlist',
+  'cancelled',
+  'createdAt',
+  'updatedAt',
+  'syncState',
+] as const;
+
+type SummaryRow = Pick<EventRow, (typeof EVENT_COLUMNS)[number]>;
+
 /** Tolerates missing references, because sync can deliver an event before its artists and venue. */
-function buildEventSummaries(eventRows: EventRow[], artists: Artist[], venues: Venue[]): EventSummary[] {
+function buildEventSummaries(eventRows: SummaryRow[], artists: Artist[], venues: Venue[]): EventSummary[] {
   const artistsById = indexById(artists);
   const venuesById = indexById(venues);
-  const missingVenue: Venue = { ...UNKNOWN_VENUE, id: 'missing' };
 
   return eventRows.map((row) => {
     const artistIds = parseArtistIds(row);
@@ -46,7 +67,7 @@ function buildEventSummaries(eventRows: EventRow[], artists: Artist[], venues: V
         .map((artistId) => artistsById.get(artistId))
         .filter((artist) => artist !== undefined),
       venueId: row.venueId,
-      venue: venuesById.get(row.venueId) ?? missingVenue,
+      venue: venuesById.get(row.venueId) ?? UNDELIVERED_VENUE,
     };
   });
 }
@@ -54,17 +75,25 @@ function buildEventSummaries(eventRows: EventRow[], artists: Artist[], venues: V
 /** Reads all live records in one snapshot. */
 export function loadCatalog(database: Database): Promise<Catalog> {
   return database.transaction().execute(async (transaction) => {
-    const artists = await transaction
-      .selectFrom('artists')
-      .select(ARTIST_COLUMNS)
-      .where('deleted', '=', 0)
-      .execute();
+    // The native module converts each value of a result separately, so one JSON text is much faster to read.
+    const { artistsJson, eventsJson } = await transaction
+      .selectNoFrom((builder) => [
+        jsonArrayFrom(builder.selectFrom('artists').select(ARTIST_COLUMNS).where('deleted', '=', 0))
+          .$castTo<string>()
+          .as('artistsJson'),
+        jsonArrayFrom(builder.selectFrom('events').select(EVENT_COLUMNS).where('deleted', '=', 0))
+          .$castTo<string>()
+          .as('eventsJson'),
+      ])
+      .executeTakeFirstOrThrow();
+    // SQLite's JSON would round the coordinates to 15 digits.
     const venues = await transaction
       .selectFrom('venues')
       .select(VENUE_COLUMNS)
       .where('deleted', '=', 0)
       .execute();
-    const eventRows = await transaction.selectFrom('events').selectAll().where('deleted', '=', 0).execute();
+    const artists = JSON.parse(artistsJson) as Artist[];
+    const eventRows = JSON.parse(eventsJson) as SummaryRow[];
     const events = buildEventSummaries(eventRows, artists, venues).sort(compareEventsNewestFirst);
     return { events, artists, venues };
   });

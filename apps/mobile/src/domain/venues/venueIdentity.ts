@@ -15,6 +15,9 @@ export const UNKNOWN_VENUE: VenueFields = {
   providerPlaceId: null,
 };
 
+/** Takes the place of a venue whose event sync has delivered first. It has no row. */
+export const UNDELIVERED_VENUE: Venue = { ...UNKNOWN_VENUE, id: 'missing' };
+
 /** Returns only the `VenueFields` properties of `venue`, normalized for storage. */
 export function normalizeVenueFields(venue: VenueFields): VenueFields {
   return {

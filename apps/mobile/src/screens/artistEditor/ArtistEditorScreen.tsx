@@ -41,8 +41,11 @@ export function ArtistEditorScreen({ navigation, route }: ScreenProps<'ArtistEdi
   }
 
   async function saveForm({ name }: ArtistFormValues): Promise<void> {
-    const result = await renameArtist.mutateAsync({ id: artist.id, name });
-    if (result.status === 'duplicate') return offerMerge(result.existingArtist);
+    // Writing an unchanged name would revert a rename that sync delivered while the editor was open.
+    if (name !== artist.name) {
+      const result = await renameArtist.mutateAsync({ id: artist.id, name });
+      if (result.status === 'duplicate') return offerMerge(result.existingArtist);
+    }
     markSaved();
     navigation.goBack();
   }

@@ -8,6 +8,7 @@ import { Banner } from '../../components/states/Banner';
 import { getDatePrecision } from '../../domain/dates';
 import type { EventSummary } from '../../domain/records';
 import { hasCoordinates } from '../../domain/venues/coordinates';
+import { UNDELIVERED_VENUE } from '../../domain/venues/venueIdentity';
 import { useExtendPhotoAccess, usePhotoAccess } from '../../hooks/photos/photos';
 import { usePreferences, useUpdatePreferences } from '../../hooks/preferences';
 import { useDependencies } from '../../hooks/useDependencies';
@@ -27,7 +28,7 @@ export function PhotoMatchingBanner({
   const access = usePhotoAccess();
   const extendAccess = useExtendPhotoAccess();
 
-  if (event.cancelled || getDatePrecision(event.date) !== 'day') {
+  if (event.cancelled || event.venue === UNDELIVERED_VENUE || getDatePrecision(event.date) !== 'day') {
     return (
       !hasPhotos && (
         <Banner icon={Images} title="No photos yet" message="Add the ticket, a poster or any other photo." />

@@ -5,10 +5,12 @@ import { Pressable, View } from 'react-native';
 import { RowCard } from '../../components/layout/Card';
 import { ListRow } from '../../components/layout/ListRow';
 import { VenueMap } from '../../components/map/StaticMap';
+import { Banner } from '../../components/states/Banner';
 import { joinDetails } from '../../domain/formatter';
 import type { EventSummary, Venue } from '../../domain/records';
 import { hasCoordinates } from '../../domain/venues/coordinates';
 import { describeVenueLocation } from '../../domain/venues/countries';
+import { UNDELIVERED_VENUE } from '../../domain/venues/venueIdentity';
 import { useFormatter } from '../../hooks/useDependencies';
 
 export function VenueCard({ venue, allEvents }: { venue: Venue; allEvents: EventSummary[] }): ReactNode {
@@ -18,6 +20,10 @@ export function VenueCard({ venue, allEvents }: { venue: Venue; allEvents: Event
     () => allEvents.filter((event) => event.venue === venue).length,
     [allEvents, venue],
   );
+
+  if (venue === UNDELIVERED_VENUE) {
+    return <Banner icon={MapPin} title="The venue is on its way" message="It appears with the next sync." />;
+  }
 
   function openVenue(): void {
     navigation.navigate('VenueDetail', { venueId: venue.id });
