@@ -40,3 +40,19 @@ test('questions', async ({ app, captureScreen }) => {
   await app.getField('Band name').waitFor();
   await captureScreen('import-questions');
 });
+
+test('progress, and the cluster of venues that share a city center', async ({ app, captureScreen }) => {
+  const rows = Array.from(
+    { length: 12_000 },
+    (_, index) => `${1980 + (index % 40)},Band ${index},Club ${index % 40},Leeds`,
+  );
+  await app.chooseFiles('Choose a file', [
+    createTextFile('archive.csv', ['Date,Artist,Venue,City', ...rows]),
+  ]);
+  await app.pressButton('Import 12,000 concerts');
+  await captureScreen('import-progress');
+  await app.getButton('See my concerts').click({ timeout: 120_000 });
+  await app.openTab('Map');
+  await app.pressButton('Group of 40 venues');
+  await captureScreen('map-cluster-list');
+});

@@ -32,7 +32,7 @@ const AR_STATES = {
   'ar-searching': { gps: 'searching' },
   'ar-out-of-range': { lat: 10 },
   'ar-uncalibrated': { compass: 'uncalibrated', heading: 275 },
-  'ar-without-compass': { compass: 'unavailable' },
+  'ar-position-failed': { gps: 'failing' },
 };
 
 async function openArView(app, parameters) {
@@ -54,3 +54,17 @@ for (const [name, parameters] of Object.entries(AR_STATES)) {
     await captureScreen(name);
   });
 }
+
+test('AR without a compass', async ({ app, captureScreen }) => {
+  await openArView(app, { compass: 'unavailable' });
+  await app.getText(/no working compass/).waitFor();
+  await captureScreen('ar-without-compass');
+});
+
+test('build without maps', async ({ app, captureScreen }) => {
+  await app.launch({ data: 'sample', maps: 'missing' });
+  await app.openTab('Map');
+  await captureScreen('map-missing');
+  await app.pressButton(/^Große Freiheit 36, /);
+  await captureScreen('venue-without-map');
+});

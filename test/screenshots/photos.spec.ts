@@ -21,6 +21,16 @@ for (const access of ['undetermined', 'denied', 'limited']) {
   });
 }
 
+test('automatic photos off', async ({ app, captureScreen }) => {
+  await app.launch();
+  await app.openTab('Settings');
+  await app.getByRole('switch', 'Attach photos automatically').click();
+  await captureScreen('settings-photos-off');
+  await app.openTab('Concerts');
+  await app.addEvent();
+  await captureScreen('event-photos-off');
+});
+
 test('venue without a position', async ({ app, captureScreen }) => {
   await app.launch({ data: 'sample' });
   await app.openEvent('Ada Marsh');

@@ -1,7 +1,7 @@
 /** Messages from the browser itself, and from the browser or development builds of libraries. */
 const THIRD_PARTY_MESSAGES = [
   // Chromium logs each request that fails or is refused.
-  /Failed to load resource: (net::ERR_(INTERNET_DISCONNECTED|CONNECTION_)|.*status of (401|410))/,
+  /Failed to load resource: (net::ERR_(INTERNET_DISCONNECTED|CONNECTION_)|.*status of 401)/,
   // React Navigation
   /props\.pointerEvents is deprecated/,
   // Reanimated

@@ -14,7 +14,7 @@ import { CompassStrip } from './CompassStrip';
 import { LabelLayer } from './LabelLayer';
 
 const COMPASS_NOTICES = {
-  starting: null,
+  starting: 'Starting the compass…',
   ready: null,
   uncalibrated: 'The compass needs calibrating. Move your phone in a figure of eight.',
   unavailable: 'This phone has no working compass, so open the list to see directions.',
