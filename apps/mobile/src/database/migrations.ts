@@ -106,6 +106,7 @@ const createInitialSchema: Migration = [
   'CREATE INDEX deletedArtists ON artists (id) WHERE deleted = 1',
   'CREATE INDEX deletedVenues ON venues (id) WHERE deleted = 1',
   'CREATE INDEX deletedEvents ON events (updatedAt) WHERE deleted = 1',
+  'CREATE INDEX eventsByDate ON events (date)',
   `CREATE INDEX photosToUpload ON photos (deleted) WHERE uploadState IN ('pending', 'failed')`,
   'CREATE INDEX photosToDownload ON photos (deleted) WHERE filePath IS NULL AND remoteUrl IS NOT NULL',
   'CREATE INDEX deletedPhotosWithFile ON photos (deleted) WHERE deleted = 1 AND filePath IS NOT NULL',

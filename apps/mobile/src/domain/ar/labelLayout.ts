@@ -21,7 +21,8 @@ export interface ArLabel {
 }
 
 function getAngularDistance(label: ArLabel, venue: NearbyVenue): number {
-  return Math.abs(wrapDegrees(label.venue.bearingDegrees - venue.bearingDegrees));
+  const difference = Math.abs(label.venue.bearingDegrees - venue.bearingDegrees);
+  return difference > 180 ? 360 - difference : difference;
 }
 
 /**
