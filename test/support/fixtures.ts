@@ -4,14 +4,19 @@ import { createAppDriver } from './appDriver';
 import { collectConsoleProblems } from './consoleProblems';
 
 /** Fails a test during which the app logs an error or a warning. */
-async function provideApp(page, provideFixture) {
-  const consoleProblems = collectConsoleProblems(page);
+async function provideApp(page, provideFixture, expectedHttpStatuses = []) {
+  const consoleProblems = collectConsoleProblems(page, expectedHttpStatuses);
   await provideFixture(createAppDriver(page));
   expect(consoleProblems).toEqual([]);
 }
 
 export const test = baseTest.extend({
-  app: ({ page }, provideFixture) => provideApp(page, provideFixture),
+  /** The statuses of refusals that a test causes on purpose. */
+  expectedHttpStatuses: [[], { option: true }],
+  serverOverrides: [{}, { option: true }],
+
+  app: ({ page, expectedHttpStatuses }, provideFixture) =>
+    provideApp(page, provideFixture, expectedHttpStatuses),
 
   /** Another device: a browser context with its own storage. */
   async secondApp({ browser }, provideFixture) {
@@ -21,9 +26,8 @@ export const test = baseTest.extend({
   },
 
   /** The real server on a new PostgreSQL database. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  async server({}, provideFixture) {
-    const server = await startTemporaryServer();
+  async server({ serverOverrides }, provideFixture) {
+    const server = await startTemporaryServer({ overrides: serverOverrides });
     await provideFixture(server);
     await server.close();
   },
